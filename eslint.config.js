@@ -1,0 +1,123 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+/** A layer may import only the layers after it. */
+const LAYERS = ["app", "components", "hooks", "state", "services", "repositories", "domain"];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
+}));
+
+const injectionZones = [
+  { target: ["./src", "./index.js"], from: ["./dev", "./tests", "./scripts"] },
+  { target: ["./src/!(adapters)/**", "./src/*.jsx"], from: "./src/adapters" },
+];
+
+const ADAPTER_LIBRARIES = [
+  "@kingstinct/react-native-healthkit",
+  "@notifee/react-native",
+  "@react-native-async-storage/async-storage",
+  "expo-audio",
+  "expo-file-system",
+  "expo-haptics",
+  "expo-print",
+  "expo-sharing",
+  "expo-widgets",
+  "react-native-fast-tflite",
+  "react-native-health-connect",
+  "react-native-vision-camera",
+];
+
+const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
+const NETWORK_MESSAGE = "The app makes no network calls.";
+const HERMES_MESSAGE = "Hermes does not implement it.";
+
+const restrictedProperties = [
+  ...[...NETWORK_GLOBALS, "sendBeacon", "downloadFileAsync", "uploadAsync"].map((property) => ({
+    property,
+    message: NETWORK_MESSAGE,
+  })),
+  { property: "toSorted", message: HERMES_MESSAGE },
+  { object: "Object", property: "groupBy", message: HERMES_MESSAGE },
+  { object: "Map", property: "groupBy", message: HERMES_MESSAGE },
+  ...["RelativeTimeFormat", "ListFormat", "DisplayNames", "Segmenter", "DurationFormat"].map(
+    (property) => ({ object: "Intl", property, message: HERMES_MESSAGE }),
+  ),
+];
+
+const networkImport = { name: "expo/fetch", message: NETWORK_MESSAGE };
+const TEST_FILES = ["**/*.test.{js,jsx}"];
+
+module.exports = defineConfig([
+  globalIgnores(["dist", "ios", "android", "dev/public", "**/.expo", "test-results"]),
+  expoConfig,
+  {
+    settings: { "import/resolver": { typescript: { project: "./jsconfig.json" } } },
+    rules: {
+      eqeqeq: "error",
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "import/no-named-as-default-member": "off",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
+    files: ["index.js", "src/**/*.{js,jsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { zones: [...layerZones, ...injectionZones] }],
+      "no-console": "error",
+      "no-restricted-globals": [
+        "error",
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
+        { name: "__DEV__", message: "Development-only code belongs in dev/." },
+      ],
+      "no-restricted-imports": ["error", networkImport, ...ADAPTER_LIBRARIES],
+      "no-restricted-properties": ["error", ...restrictedProperties],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Property[key.name=/^(margin|padding|border).*(Left|Right)/]",
+          message: "Use Start or End, so that the layout mirrors in right-to-left.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/adapters/**"],
+    rules: { "no-restricted-imports": ["error", networkImport] },
+  },
+  {
+    files: ["src/domain/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "@react-native*"] }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression[property.name='now'], :matches(NewExpression, CallExpression)[callee.name=/^(Date|dayjs)$/][arguments.length=0]",
+          message: "domain/ reads no clock: pass the time as a parameter.",
+        },
+      ],
+    },
+  },
+  {
+    files: [...TEST_FILES, "tests/**"],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: ["**/*.config.js", "scripts/**", "plugins/**", "dev/copyCanvasKit.js"],
+    languageOptions: { globals: globals.node },
+  },
+]);
