@@ -22,7 +22,7 @@ export function createCallState() {
   const connectedCallIds = new Set();
 
   // Listening from launch keeps a change to a call that predates a session from ending it.
-  requireNativeModule("CallState").addListener("onChange", (event) => {
+  requireNativeModule("CallState").addListener("onCallChange", (event) => {
     const { callId, isConnected } = decodeCall(event);
     if (!isConnected) {
       connectedCallIds.delete(callId);

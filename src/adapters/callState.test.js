@@ -28,7 +28,7 @@ let callState;
 let listener;
 
 function emitChanges(...names) {
-  names.forEach((name) => nativeModule.emit("onChange", NATIVE_EVENTS[name]));
+  names.forEach((name) => nativeModule.emit("onCallChange", NATIVE_EVENTS[name]));
 }
 
 beforeEach(() => {

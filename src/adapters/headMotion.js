@@ -44,9 +44,9 @@ export function createHeadMotion() {
     }
 
     return [
-      nativeModule.addListener("onMotion", handleMotion),
-      nativeModule.addListener("onDisconnect", handleDisconnect),
-      nativeModule.addListener("onError", checkStatus),
+      nativeModule.addListener("onHeadMotion", handleMotion),
+      nativeModule.addListener("onHeadMotionDisconnect", handleDisconnect),
+      nativeModule.addListener("onHeadMotionError", checkStatus),
       // iOS has no callback for its motion prompt, but the app becomes active when it closes.
       AppState.addEventListener("change", (appState) => {
         if (appState === "active") checkStatus();

@@ -39,7 +39,7 @@ let headMotion;
 let events;
 
 function emitMotion(...timesSec) {
-  timesSec.forEach((timeSec) => nativeModule.emit("onMotion", createMotionEvent(timeSec)));
+  timesSec.forEach((timeSec) => nativeModule.emit("onHeadMotion", createMotionEvent(timeSec)));
 }
 
 function getEventNames() {
@@ -92,14 +92,14 @@ describe("streaming", () => {
 
   test("reports a disconnection and the reconnection after it", () => {
     emitMotion(100, 100.5);
-    nativeModule.emit("onDisconnect");
+    nativeModule.emit("onHeadMotionDisconnect");
     emitMotion(101, 101.5);
 
     expect(getEventNames()).toEqual(["connected", "sample", "disconnected", "connected", "sample"]);
   });
 
   test("reports no disconnection for earbuds that never sent a sample", () => {
-    nativeModule.emit("onDisconnect");
+    nativeModule.emit("onHeadMotionDisconnect");
 
     expect(events).toEqual([]);
   });
@@ -153,7 +153,7 @@ describe("errors", () => {
     await headMotion.start();
     nativeModule.getCapabilities.mockResolvedValue(refused);
 
-    nativeModule.emit("onError");
+    nativeModule.emit("onHeadMotionError");
     await jest.runAllTimersAsync();
 
     expect(events).toEqual([["error", refusalCode]]);
@@ -173,7 +173,7 @@ describe("errors", () => {
   test("ignores a native error while the sensor is still available", async () => {
     await headMotion.start();
 
-    nativeModule.emit("onError");
+    nativeModule.emit("onHeadMotionError");
     await jest.runAllTimersAsync();
 
     expect(events).toEqual([]);
