@@ -46,16 +46,14 @@ export function createCuePlayer() {
     end: createSessionPlayer(require("@/assets/sounds/end.wav")),
     captured: createSessionPlayer(require("@/assets/sounds/captured.wav")),
   };
-  const pendingToneNames = new Set();
   let isNudgeVibration = false;
 
   async function playTone(name, volume) {
     const player = players[name];
     player.volume = volume;
-    pendingToneNames.add(name);
     try {
       await Promise.all([configureAudioSession(), player.seekTo(0)]);
-      if (pendingToneNames.delete(name)) player.play();
+      player.play();
     } catch {
       // iOS refuses to activate the audio session during a call or Siri; the tone is skipped.
     }
@@ -73,8 +71,8 @@ export function createCuePlayer() {
   }
 
   function stopNudge() {
-    pendingToneNames.delete("nudge");
-    players.nudge.pause();
+    // Unlike pause(), this also silences a tone whose seek has not finished yet.
+    players.nudge.volume = 0;
     if (isNudgeVibration) Vibration.cancel();
   }
 
