@@ -1,0 +1,83 @@
+import { detectFaceCrops, DETECTOR_INPUT_SIZE, isSameFace } from "./faceDetection";
+import { FACE_INPUT_SIZE, fitLandmarks, LANDMARK_COUNT } from "./faceLandmarks";
+import { createModelRunner } from "./inference";
+
+const MAX_FIT_COUNT = 3;
+const MAX_SETTLED_CROP_CHANGE = 0.05;
+const LARGER_FACE_SEARCH_INTERVAL_MS = 2000;
+
+export function createFaceTracker(models) {
+  "worklet";
+  return {
+    detectorRunner: createModelRunner(models.detector, DETECTOR_INPUT_SIZE, -1),
+    faceRunner: createModelRunner(models.face, FACE_INPUT_SIZE, 0),
+    landmarks: new Float32Array(LANDMARK_COUNT * 3),
+    crop: null,
+    searchedAtMs: -Infinity,
+  };
+}
+
+function isCropSettled(crop, nextCrop) {
+  "worklet";
+  const changePx = Math.hypot(
+    nextCrop.centerX - crop.centerX,
+    nextCrop.centerY - crop.centerY,
+    nextCrop.sizePx - crop.sizePx,
+    ((nextCrop.angleRad - crop.angleRad) * crop.sizePx) / 2,
+  );
+  return changePx < MAX_SETTLED_CROP_CHANGE * crop.sizePx;
+}
+
+/** Landmarks from a badly placed crop are biased, so the fit repeats after a large movement. */
+function fitUntilSettled(tracker, image, initialCrop) {
+  "worklet";
+  let crop = initialCrop;
+  for (let fitCount = 0; fitCount < MAX_FIT_COUNT; fitCount++) {
+    const nextCrop = fitLandmarks(tracker.faceRunner, image, crop, tracker.landmarks);
+    if (!nextCrop || isCropSettled(crop, nextCrop)) return nextCrop;
+    crop = nextCrop;
+  }
+  return crop;
+}
+
+function fitFirstFace(tracker, image, candidateCrops) {
+  "worklet";
+  for (const candidateCrop of candidateCrops) {
+    const crop = fitUntilSettled(tracker, image, candidateCrop);
+    if (crop) return crop;
+  }
+  return null;
+}
+
+/** Searches the whole image, then its centre square, where the detector sees smaller faces. */
+function acquireFace(tracker, image, timeMs) {
+  "worklet";
+  tracker.searchedAtMs = timeMs;
+  const fitFaceWithin = (sizePx) =>
+    fitFirstFace(tracker, image, detectFaceCrops(tracker.detectorRunner, image, sizePx));
+  return (
+    fitFaceWithin(Math.max(image.width, image.height)) ??
+    fitFaceWithin(Math.min(image.width, image.height))
+  );
+}
+
+/** Without this search, the tracker would stay on a bystander after the user has sat down again. */
+function findLargerFaceCrops(tracker, image, timeMs) {
+  "worklet";
+  if (timeMs - tracker.searchedAtMs < LARGER_FACE_SEARCH_INTERVAL_MS) return [];
+  tracker.searchedAtMs = timeMs;
+  return detectFaceCrops(tracker.detectorRunner, image, Math.max(image.width, image.height)).filter(
+    (crop) => crop.sizePx > tracker.crop.sizePx && !isSameFace(crop, tracker.crop),
+  );
+}
+
+/** Follows the largest face into `image`. Returns whether `tracker.landmarks` now describe one. */
+export function trackFace(tracker, image, timeMs) {
+  "worklet";
+  const candidateCrops = tracker.crop
+    ? findLargerFaceCrops(tracker, image, timeMs).concat(tracker.crop)
+    : [];
+  tracker.crop =
+    fitFirstFace(tracker, image, candidateCrops) ?? acquireFace(tracker, image, timeMs);
+  return tracker.crop !== null;
+}

@@ -1,0 +1,18 @@
+import { createInputTensor, fillInputTensor } from "./crop";
+
+/** Pairs `model`, which has `runSync`, with an input tensor that every run reuses. */
+export function createModelRunner(model, inputSize, minInputValue) {
+  "worklet";
+  return { model, tensor: createInputTensor(inputSize, minInputValue) };
+}
+
+/**
+ * Runs the model on `crop`. All three models output coordinates first and score logits second; a
+ * positive logit is a score over 0.5. The next run overwrites both arrays.
+ */
+export function runModel({ model, tensor }, image, crop, gain) {
+  "worklet";
+  fillInputTensor(tensor, image, crop, gain);
+  const outputs = model.runSync([tensor.values.buffer]);
+  return { coordinates: new Float32Array(outputs[0]), logits: new Float32Array(outputs[1]) };
+}
