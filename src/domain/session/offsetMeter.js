@@ -1,0 +1,64 @@
+import { findActiveCalibration, selectCalibration } from "@/domain/calibration";
+import { createDeskBaseline } from "@/domain/desk/deskBaseline";
+import { measureDeskSample } from "@/domain/desk/deskOffset";
+
+/**
+ * Converts sensor samples into measurements `{ t, offsetDeg, shouldersFlag }`, or null when a
+ * sample does not show the user.
+ *
+ * - `measureAgainstSaved(sample)` compares with the saved calibration, for the neutral check.
+ * - `setBaseline(samples)` fixes the session's own reference.
+ * - `measureAgainstBaseline(sample)` compares with that reference.
+ */
+export function createOffsetMeter(mode, calibrations) {
+  return mode === "camera" ? createDeskMeter(calibrations) : createEarbudMeter(calibrations);
+}
+
+function createEarbudMeter(calibrations) {
+  let calibration = findActiveCalibration(calibrations, "earbud");
+  let neutralPitchDeg = calibration.neutralPitch;
+  let previousSample = null;
+
+  function createMeasurement({ t, pitchDeg }, referenceDeg) {
+    return { t, offsetDeg: pitchDeg - referenceDeg, shouldersFlag: false };
+  }
+
+  return {
+    getCalibration: () => calibration,
+    measureAgainstSaved(sample) {
+      calibration = selectCalibration(calibrations, "earbud", sample.earbudSide);
+      return createMeasurement(sample, calibration.neutralPitch);
+    },
+    setBaseline(samples) {
+      neutralPitchDeg = calibration.neutralPitch;
+      previousSample = samples.at(-1);
+    },
+    measureAgainstBaseline(sample) {
+      // Each earbud sits at its own angle, so the step at a handover is not a head movement.
+      if (sample.earbudSide !== previousSample.earbudSide) {
+        neutralPitchDeg += sample.pitchDeg - previousSample.pitchDeg;
+      }
+      previousSample = sample;
+      return createMeasurement(sample, neutralPitchDeg);
+    },
+  };
+}
+
+function createDeskMeter(calibrations) {
+  const calibration = findActiveCalibration(calibrations, "camera");
+  let sessionBaseline = null;
+
+  function createMeasurement(sample, baseline) {
+    const offset = measureDeskSample(sample, calibration, baseline);
+    return offset && { t: sample.t, ...offset };
+  }
+
+  return {
+    getCalibration: () => calibration,
+    measureAgainstSaved: (sample) => createMeasurement(sample, null),
+    setBaseline(samples) {
+      sessionBaseline = createDeskBaseline(samples, calibration);
+    },
+    measureAgainstBaseline: (sample) => createMeasurement(sample, sessionBaseline),
+  };
+}

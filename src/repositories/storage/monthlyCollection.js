@@ -1,0 +1,34 @@
+import { listMonthsBetween } from "@/domain/localDate";
+
+/** Records with an `id`, stored under one key a month: `<name>/<YYYY-MM>`. */
+export function createMonthlyCollection(recordStore, name, schema) {
+  const listByMonth = (month) => recordStore.read(`${name}/${month}`, schema);
+  const updateMonth = (month, transform) =>
+    recordStore.update(`${name}/${month}`, schema, transform);
+
+  return {
+    listByMonth,
+    updateMonth,
+
+    /** Returns the months that have records, oldest first. */
+    listMonths: () => recordStore.listKeySuffixes(`${name}/`),
+
+    /** Returns the records whose `localDate` is from `firstDate` to `lastDate`, inclusive. */
+    async listByDateRange(firstDate, lastDate) {
+      const months = await Promise.all(listMonthsBetween(firstDate, lastDate).map(listByMonth));
+      return months
+        .flat()
+        .filter(({ localDate }) => localDate >= firstDate && localDate <= lastDate);
+    },
+
+    async find(month, id) {
+      return (await listByMonth(month)).find((record) => record.id === id) ?? null;
+    },
+
+    upsert: (month, record) =>
+      updateMonth(month, (records) => [...records.filter(({ id }) => id !== record.id), record]),
+
+    remove: (month, id) =>
+      updateMonth(month, (records) => records.filter((record) => record.id !== id)),
+  };
+}
