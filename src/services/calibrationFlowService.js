@@ -12,9 +12,9 @@ import { NUDGE_DELAYS_SEC } from "@/domain/session/nudgeSchedule";
 import { createOffsetMeter } from "@/domain/session/offsetMeter";
 import { setChangedState } from "@/utils/setChangedState";
 
-/** `step` is "setup", "capture" or "trial". `mode` is null while the flow is closed. */
+/** While the flow is open, `step` is "setup", "capture" or "trial". */
 const CLOSED_STATE = {
-  step: "setup",
+  step: null,
   mode: null,
   capture: null,
   thresholdDeg: DEFAULT_THRESHOLD_DEG,
@@ -92,13 +92,11 @@ export function createCalibrationFlowService({ sensor, calibrations, cues, setti
     sensor.open(mode, { onSample: handleSample, onTick: handleTick });
   }
 
-  /** Releases the sensor. The step is kept, so that the screen does not change as it leaves. */
   function close() {
-    if (store.getState().mode === null) return;
-    if (trial) cues.stopNudge();
-    trial = null;
+    if (store.getState().step === null) return;
+    returnToSetup();
     sensor.close();
-    store.setState({ mode: null });
+    store.setState(CLOSED_STATE);
   }
 
   function startCapture() {
@@ -106,14 +104,15 @@ export function createCalibrationFlowService({ sensor, calibrations, cues, setti
     publishCapture();
   }
 
-  async function save() {
-    if (!trial) return;
+  /** Stores the calibration on trial. Returns false if it is already stored. */
+  function save() {
+    if (!trial) return false;
     const { neutral } = trial;
-    close();
-    await Promise.all([
-      calibrations.save({ ...neutral, thresholdDeg: store.getState().thresholdDeg }),
-      settings.update({ defaultMode: neutral.mode }),
-    ]);
+    trial = null;
+    cues.stopNudge();
+    calibrations.save({ ...neutral, thresholdDeg: store.getState().thresholdDeg });
+    settings.update({ defaultMode: neutral.mode });
+    return true;
   }
 
   const setThreshold = (thresholdDeg) => store.setState({ thresholdDeg });

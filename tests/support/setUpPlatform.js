@@ -1,3 +1,5 @@
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
+
+require("./launchServices").installFakeClock();

@@ -1,0 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { createAppState } from "@/adapters/appState";
+import { createCuePlayer } from "@/adapters/cuePlayer";
+import { createSystem } from "@/adapters/system";
+import { createServices } from "@/services/createServices";
+
+import { createAutoSlump } from "./autoSlump";
+import { createFakeAdapters } from "./createFakeAdapters";
+import { createFakeStorage } from "./fakeStorage";
+import { createFakeSystem } from "./fakeSystem";
+
+/** Builds the app on fakes, but with real sound, storage and locale, and with `realAdapters`. */
+export function createDevApp(realAdapters) {
+  const { appVersion, createId, openUrl, getLocalePreferences } = createSystem();
+  const adapters = createFakeAdapters({
+    cuePlayer: createCuePlayer(),
+    storage: createFakeStorage(AsyncStorage),
+    system: { ...createFakeSystem(getLocalePreferences()), appVersion, createId, openUrl },
+    ...realAdapters,
+  });
+  createAppState().on("foreground", adapters.appState.enterForeground);
+
+  const services = createServices(adapters);
+  return { adapters, services, autoSlump: createAutoSlump(adapters.headMotion, services.session) };
+}

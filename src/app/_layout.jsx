@@ -1,0 +1,39 @@
+import { Stack } from "expo-router";
+
+import AppShell from "@/components/shell/AppShell";
+import { useServiceState } from "@/hooks/useServices";
+
+export { default as ErrorBoundary } from "@/components/shell/CrashScreen";
+
+// A deep link opens over the tabs, so that there is always a screen to go back to.
+export const unstable_settings = { anchor: "(tabs)" };
+
+const MODAL_OPTIONS = { presentation: "fullScreenModal", animation: "slide_from_bottom" };
+
+export default function RootLayout() {
+  const onboardingDone = useServiceState("settings", (settings) => settings.onboardingDone);
+
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={!onboardingDone}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={onboardingDone}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="session" options={MODAL_OPTIONS} />
+          <Stack.Screen name="summary/[localDate]/[id]" options={MODAL_OPTIONS} />
+          <Stack.Screen name="pain/index" />
+          <Stack.Screen name="pain/entry" options={MODAL_OPTIONS} />
+          <Stack.Screen name="article/[id]" />
+          <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
+          <Stack.Screen name="export" />
+          <Stack.Screen name="about" />
+        </Stack.Protected>
+        <Stack.Screen name="calibrate" />
+        <Stack.Screen name="privacy" options={MODAL_OPTIONS} />
+        <Stack.Screen name="terms" options={MODAL_OPTIONS} />
+      </Stack>
+    </AppShell>
+  );
+}

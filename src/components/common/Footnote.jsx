@@ -1,0 +1,22 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/constants/sizes";
+
+import Icon from "./Icon";
+import Typography from "./Typography";
+
+/** A quiet line of text after a small icon. */
+export default function Footnote({ icon, text }) {
+  return (
+    <View style={styles.footnote}>
+      <Icon name={icon} size={16} color="textSecondary" />
+      <Typography preset="caption" color="textSecondary">
+        {text}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+});

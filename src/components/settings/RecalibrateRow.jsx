@@ -1,0 +1,33 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import ListRow from "@/components/common/ListRow";
+import { findActiveCalibration } from "@/domain/calibration";
+import { getLocalDate } from "@/domain/localDate";
+import { useFormatters } from "@/hooks/useLocale";
+import { useServiceState } from "@/hooks/useServices";
+import { joinWithDot } from "@/utils/joinText";
+
+export default function RecalibrateRow() {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatters();
+  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const mode = useServiceState("settings", (settings) => settings.defaultMode);
+  const calibration = useServiceState("calibrations", ({ current }) =>
+    findActiveCalibration(current, mode),
+  );
+  const status = calibration
+    ? t("settings.calibratedOn", {
+        date: formatRelativeDate(getLocalDate(calibration.capturedAt), today),
+      })
+    : t("settings.notCalibrated");
+
+  return (
+    <ListRow
+      icon="locate-outline"
+      title={t(calibration ? "settings.recalibrate" : "today.calibrate")}
+      subtitle={joinWithDot(t(`modes.${mode}.name`), status)}
+      onPress={() => router.navigate("/calibrate")}
+    />
+  );
+}

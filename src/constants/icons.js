@@ -1,0 +1,1 @@
+export const MODE_ICONS = { earbud: "headset-outline", camera: "scan-outline" };

@@ -1,0 +1,35 @@
+const TEXT_PRESETS = {
+  figure: { fontSize: 56, lineHeight: 64, weight: 800, letterSpacing: -1.5, maxScale: 1.25 },
+  stat: { fontSize: 40, lineHeight: 48, weight: 800, letterSpacing: -1, maxScale: 1.4 },
+  title: { fontSize: 28, lineHeight: 34, weight: 800, letterSpacing: -0.6, maxScale: 1.5 },
+  heading: { fontSize: 20, lineHeight: 26, weight: 800, letterSpacing: -0.3, maxScale: 1.8 },
+  label: { fontSize: 16, lineHeight: 22, weight: 700, maxScale: 2 },
+  body: { fontSize: 16, lineHeight: 23, weight: 500, maxScale: 2 },
+  control: { fontSize: 14, lineHeight: 20, weight: 700, maxScale: 2 },
+  caption: { fontSize: 13, lineHeight: 18, weight: 500, maxScale: 2 },
+  captionStrong: { fontSize: 13, lineHeight: 18, weight: 700, maxScale: 2 },
+  // Tab and chart labels share a fixed width, so they scale less.
+  axis: { fontSize: 12, lineHeight: 16, weight: 600, maxScale: 1.15 },
+};
+
+const ARABIC_LINE_HEIGHT_FACTOR = 1.2;
+
+/** Returns the font style of `presetName` in the script of `language`. */
+export function getTextStyle(presetName, language) {
+  const { fontSize, lineHeight, weight, letterSpacing } = TEXT_PRESETS[presetName];
+  if (language === "ar") {
+    return {
+      fontSize,
+      lineHeight: Math.round(lineHeight * ARABIC_LINE_HEIGHT_FACTOR),
+      fontFamily: `PlexArabic${Math.min(weight, 700)}`,
+    };
+  }
+  if (language === "ja" || language === "zh-Hans") {
+    return { fontSize, lineHeight, fontWeight: weight === 500 ? "400" : "700" };
+  }
+  return { fontSize, lineHeight, letterSpacing, fontFamily: `Jakarta${weight}` };
+}
+
+export function getMaxFontScale(presetName) {
+  return TEXT_PRESETS[presetName].maxScale;
+}

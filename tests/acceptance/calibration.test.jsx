@@ -1,0 +1,24 @@
+import { screen } from "expo-router/testing-library";
+
+import { createRepositories } from "@/repositories/createRepositories";
+
+import { launchServices } from "../support/launchServices";
+import { advanceTime, pressControl, renderScreens } from "../support/renderApp";
+
+test("check 1: onboarding and an earbud calibration lead to Today with no sessions", async () => {
+  const { adapters } = await renderScreens(await launchServices());
+  adapters.headMotion.setPitch(4);
+
+  for (let panel = 0; panel < 4; panel += 1) await pressControl("Continue");
+  await pressControl("Set my position");
+  await advanceTime(1);
+  await pressControl("I’m ready");
+  await advanceTime(9);
+  await pressControl("Save my position");
+
+  expect(screen).toHavePathname("/");
+  expect(screen.getByText("0 check-ins")).toBeOnTheScreen();
+  expect(await createRepositories(adapters.storage).calibrations.listCurrent()).toMatchObject([
+    { mode: "earbud", active: true, neutralPitch: 4, noise: 0, thresholdDeg: 12 },
+  ]);
+});

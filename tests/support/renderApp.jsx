@@ -1,0 +1,50 @@
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+
+import AppProviders from "@/components/shell/AppProviders";
+
+import { advanceClock, calibrateMode, launchServices, passNeutralCheck } from "./launchServices";
+
+/** Advances the fake clock and lets React render. */
+export async function advanceTime(durationSec) {
+  await act(() => advanceClock(durationSec));
+  // A render can navigate, and the new screen then starts a query; each needs its own turn.
+  for (let turn = 0; turn < 3; turn += 1) await act(() => advanceClock(0));
+}
+
+/** Renders the real routes over `app`, a result of `launchServices`. */
+export async function renderScreens(app, initialUrl = "/") {
+  const wrapper = ({ children }) => <AppProviders services={app.services}>{children}</AppProviders>;
+  renderRouter("src/app", { initialUrl, wrapper });
+  await advanceTime(0);
+  return app;
+}
+
+/**
+ * Renders the app for a user who has finished onboarding and calibrated `mode`. `adapters`
+ * replaces fakes, and `prepare(app)` runs before the first render.
+ */
+export async function renderCalibratedApp({ mode = "earbud", initialUrl, adapters, prepare } = {}) {
+  const app = await launchServices(adapters);
+  await calibrateMode(app, mode);
+  await prepare?.(app);
+  return renderScreens(app, initialUrl);
+}
+
+export async function pressControl(name, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+/** Runs `action`, which changes a fake or a service, and lets React render. */
+export async function applyChange(action) {
+  await act(async () => {
+    action();
+  });
+  await advanceTime(0);
+}
+
+/** Presses Start on Today and advances to the first moment of the session. */
+export async function startCheckIn({ services }) {
+  await pressControl("Start check-in");
+  await act(() => passNeutralCheck(services.session));
+}
