@@ -1,3 +1,5 @@
+const path = require("node:path");
+
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
@@ -54,7 +56,11 @@ module.exports = defineConfig([
   globalIgnores(["dist", "ios", "android", "dev/public", "**/.expo", "test-results"]),
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: { project: "./jsconfig.json" } } },
+    settings: {
+      "import/external-module-folders": [path.join(__dirname, "node_modules")],
+      "import/internal-regex": "^@/",
+      "import/resolver": { typescript: { project: "./jsconfig.json" } },
+    },
     rules: {
       eqeqeq: "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
@@ -63,7 +69,6 @@ module.exports = defineConfig([
         "error",
         {
           groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },
