@@ -1,3 +1,3 @@
-export function createFakeLiveActivity() {
-  return {};
+export function createFakeLiveActivity({ isSupported = true } = {}) {
+  return { isSupported };
 }

@@ -1,3 +1,3 @@
-export function createLiveActivityService() {
-  return {};
+export function createLiveActivityService({ adapters }) {
+  return { isSupported: adapters.liveActivity.isSupported };
 }

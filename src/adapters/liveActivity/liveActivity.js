@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 export function createLiveActivity() {
-  return {};
+  return { isSupported: Platform.OS === "ios" };
 }
