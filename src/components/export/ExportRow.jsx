@@ -1,3 +1,21 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import ListRow from "@/components/common/ListRow";
+import { useServiceState } from "@/hooks/useServices";
+import { openPaywall } from "@/utils/navigation";
+
 export default function ExportRow() {
-  return null;
+  const { t } = useTranslation();
+  const isPaid = useServiceState("entitlement", (entitlement) => entitlement.isPaid);
+
+  return (
+    <ListRow
+      icon="share-outline"
+      title={t("export.title")}
+      subtitle={t("export.rowSummary")}
+      isLocked={!isPaid}
+      onPress={() => (isPaid ? router.navigate("/export") : openPaywall("export"))}
+    />
+  );
 }

@@ -1,3 +1,3 @@
-export function createExportService() {
-  return {};
+export function createExportService({ adapters }) {
+  return { removeExportedFiles: adapters.fileSharing.removeFiles };
 }
