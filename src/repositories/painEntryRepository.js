@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { getMonth } from "@/domain/localDate";
 import { countCharacters, MAX_INTENSITY, MAX_NOTE_LENGTH, PAIN_AREAS } from "@/domain/painEntry";
+import { groupBy } from "@/utils/collections";
 
 import { createMonthlyCollection } from "./storage/monthlyCollection";
 
@@ -33,6 +34,15 @@ export function createPainEntryRepository({ recordStore, events }) {
       const previousMonth = getMonth(previousEntry.localDate);
       await entries.upsert(month, entry);
       if (previousMonth !== month) await entries.remove(previousMonth, entry.id);
+      events.emit("historyChanged");
+    },
+
+    async saveMany(newEntries) {
+      for (const [month, monthEntries] of groupBy(newEntries, (entry) =>
+        getMonth(entry.localDate),
+      )) {
+        await entries.upsert(month, ...monthEntries);
+      }
       events.emit("historyChanged");
     },
 

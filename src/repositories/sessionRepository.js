@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MODES } from "@/domain/calibration";
 import { getMonth } from "@/domain/localDate";
 import { createDriftEvent, END_REASONS } from "@/domain/session/sessionRecord";
+import { groupBy } from "@/utils/collections";
 
 import { createMonthlyCollection } from "./storage/monthlyCollection";
 
@@ -44,20 +45,30 @@ export function createSessionRepository({ recordStore, events }) {
   const sessions = createMonthlyCollection(recordStore, "sessions", sessionSchema);
   const driftRows = createMonthlyCollection(recordStore, "driftEvents", driftRowsSchema);
 
+  async function saveMany(records) {
+    for (const [month, monthRecords] of groupBy(records, ({ session }) =>
+      getMonth(session.localDate),
+    )) {
+      // Drift events go first, so that a stored session always has them.
+      await driftRows.upsert(
+        month,
+        ...monthRecords.map(({ session, driftEvents }) => ({
+          id: session.id,
+          rows: driftEvents.map(encodeDriftEvent),
+        })),
+      );
+      await sessions.upsert(month, ...monthRecords.map(({ session }) => session));
+    }
+    events.emit("historyChanged");
+  }
+
   return {
     listMonths: sessions.listMonths,
     listByMonth: sessions.listByMonth,
     listByDateRange: sessions.listByDateRange,
 
-    async save({ session, driftEvents }) {
-      const month = getMonth(session.localDate);
-      // Drift events go first, so that a stored session always has them.
-      if (driftEvents.length > 0) {
-        await driftRows.upsert(month, { id: session.id, rows: driftEvents.map(encodeDriftEvent) });
-      }
-      await sessions.upsert(month, session);
-      events.emit("historyChanged");
-    },
+    save: (record) => saveMany([record]),
+    saveMany,
 
     /** Returns `{ session, driftEvents }`, or null if there is no such session. */
     async find({ id, localDate }) {

@@ -6,6 +6,12 @@ export function createHistoryService({ repositories }) {
     findSession: repositories.sessions.find,
     onChange: (listener) => repositories.on("historyChanged", listener),
 
+    /** Stores `sessions`, each as `{ session, driftEvents }`, and `painEntries`. */
+    async importRecords({ sessions, painEntries }) {
+      await repositories.sessions.saveMany(sessions);
+      await repositories.painEntries.saveMany(painEntries);
+    },
+
     /** Returns the totals of the `dayCount` days that end with `lastDate`, oldest first. */
     async listDailyTotals(lastDate, dayCount) {
       const dates = listDatesEndingOn(lastDate, dayCount);

@@ -25,8 +25,11 @@ export function createMonthlyCollection(recordStore, name, schema) {
       return (await listByMonth(month)).find((record) => record.id === id) ?? null;
     },
 
-    upsert: (month, record) =>
-      updateMonth(month, (records) => [...records.filter(({ id }) => id !== record.id), record]),
+    upsert: (month, ...newRecords) =>
+      updateMonth(month, (records) => {
+        const newIds = new Set(newRecords.map(({ id }) => id));
+        return [...records.filter(({ id }) => !newIds.has(id)), ...newRecords];
+      }),
 
     remove: (month, id) =>
       updateMonth(month, (records) => records.filter((record) => record.id !== id)),
