@@ -6,9 +6,9 @@ import { getMovement, getPitchOffsetDeg } from "@/domain/desk/deskMovement";
 import { measureDeskSample } from "@/domain/desk/deskOffset";
 import { ASSUMED_FIELD_OF_VIEW_DEG } from "@/domain/pose/imageView";
 
+import { readColorImage, readDepthMap } from "./desk/imageViews";
 import { loadNodeModels } from "./desk/loadNodeModels";
 import { calibrateOnSamples, getMean, measureStill } from "./desk/measureStill";
-import { readColorImage, readDepthMap } from "./desk/readImages";
 import { readManifest } from "./desk/readManifest";
 
 const USAGE = "Usage: npm run -s eval:desk -- DIRECTORY [--depth] [--field-of-view DEGREES]";

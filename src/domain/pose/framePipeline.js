@@ -15,8 +15,8 @@ import {
 import { getVectorLength } from "./vector";
 
 export const SAMPLE_INTERVAL_MS = 200;
-// Camera timestamps jitter, so a frame that is this early counts as on time.
-const TIMESTAMP_TOLERANCE_MS = 15;
+// Frames arrive with jitter, so one that is this early counts as on time.
+const TIMESTAMP_TOLERANCE_MS = 25;
 const SHOULDER_INTERVAL_MS = 2000;
 const MIN_BRIGHTNESS = 40;
 const MIN_FACE_DISTANCE_M = 0.3;

@@ -14,5 +14,7 @@ export function runModel({ model, tensor }, image, crop, gain) {
   "worklet";
   fillInputTensor(tensor, image, crop, gain);
   const outputs = model.runSync([tensor.values.buffer]);
+  // The tensor outlives the frame, and must not keep its pixels.
+  tensor.values.fill(0);
   return { coordinates: new Float32Array(outputs[0]), logits: new Float32Array(outputs[1]) };
 }

@@ -36,3 +36,10 @@ export async function readDepthMap(filePath) {
   const depthsM = Float32Array.from(depthsMm, (depthMm) => depthMm / MM_PER_M);
   return createImageView(describeUprightBuffer(depthsM, info));
 }
+
+/** Returns the depth map of a wall at `depthM`. */
+export function createFlatDepthMap(depthM) {
+  const size = { width: 120, height: 160, channels: 1 };
+  const depthsM = new Float32Array(size.width * size.height).fill(depthM);
+  return createImageView(describeUprightBuffer(depthsM, size));
+}
