@@ -11,14 +11,14 @@ export function createFakeFileSharing() {
     if (operation === failingOperation) throw new Error(`Cannot ${operation} "${fileName}"`);
   }
 
-  async function appendText(fileName, text) {
+  async function writeText(fileName, text) {
     throwIfFailing("write", fileName);
-    cachedFiles.set(fileName, (cachedFiles.get(fileName) ?? "") + text);
+    cachedFiles.set(fileName, text);
   }
 
   return {
-    appendText,
-    printPdf: appendText,
+    writeText,
+    printPdf: writeText,
     readFontBase64: async (fontFamily) => btoa(fontFamily),
     removeFiles: async () => cachedFiles.clear(),
     async shareFile(fileName) {

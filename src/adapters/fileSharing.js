@@ -19,8 +19,8 @@ export function createFileSharing() {
   }
 
   return {
-    async appendText(fileName, text) {
-      prepareFile(fileName).write(text, { append: true });
+    async writeText(fileName, text) {
+      prepareFile(fileName).write(text);
     },
 
     /** `margins` apply on iOS only; Android takes them from the `@page` rule of `html`. */
