@@ -5,7 +5,7 @@ import { createBillingError } from "@/adapters/billing/billingError";
 import { INACTIVE_ENTITLEMENT } from "@/domain/entitlement";
 import { ENTITLEMENT_KEY } from "@/repositories/entitlementRepository";
 
-const PRICES = { weekly: "$2.99", annual: "$29.99", lifetime: "$59.99" };
+const PRICES = { annual: "$29.99", weekly: "$2.99", lifetime: "$59.99" };
 const BILLING_PERIODS = { weekly: "week", annual: "year" };
 const TRIAL_DAYS = 7;
 const RESPONSE_DELAY_MS = 600;
@@ -62,7 +62,7 @@ export function createFakeBilling({ storage } = {}) {
     async getProducts() {
       await waitForResponse();
       return Object.entries(PRICES).map(([productId, price]) => {
-        const trialEligible = productId === "annual" && !isTrialIneligible;
+        const trialEligible = productId === "annual" && !isTrialIneligible && !entitlement.active;
         return { productId, price, trialEligible, trialDays: trialEligible ? TRIAL_DAYS : null };
       });
     },

@@ -1,0 +1,43 @@
+import { View } from "react-native";
+
+import Icon from "@/components/common/Icon";
+import FigureIllustration from "@/components/illustrations/FigureIllustration";
+import { RADIUS } from "@/constants/sizes";
+import { useIllustrationSize } from "@/hooks/useLayoutScale";
+import { useServiceState } from "@/hooks/useServices";
+import { createThemedStyles } from "@/styles/theme";
+
+/** The figure with a tick, where the screen has room for it. */
+export default function SuccessIllustration() {
+  const styles = useStyles();
+  const size = useIllustrationSize(220, 520, { isOptional: true });
+  const isEarbudSupported = useServiceState("sensor", (state) => state.isEarbudSupported);
+
+  if (size === 0) return null;
+
+  return (
+    <View style={styles.frame}>
+      <FigureIllustration size={size} hasEarbud={isEarbudSupported} />
+      <View style={styles.badge}>
+        <Icon name="checkmark" size={30} color="success" />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { alignSelf: "center" },
+  badge: {
+    position: "absolute",
+    bottom: 0,
+    end: 0,
+    width: 64,
+    height: 64,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.round,
+    borderWidth: 5,
+    borderColor: colors.card,
+    backgroundColor: colors.successTint,
+  },
+}));
