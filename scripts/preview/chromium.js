@@ -5,7 +5,7 @@ export function getLaunchOptions() {
   return {
     executablePath:
       process.env.CHROMIUM_PATH ?? execSync("command -v chromium", { encoding: "utf8" }).trim(),
-    // Skia needs WebGL, also on a machine without a GPU.
-    args: ["--enable-unsafe-swiftshader"],
+    // Skia needs WebGL, also on a machine without a GPU. Phones do not hint fonts.
+    args: ["--enable-unsafe-swiftshader", "--font-render-hinting=none"],
   };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { Profiler } from "react";
 
 import AppProviders from "@/components/shell/AppProviders";
 
@@ -11,9 +12,15 @@ export async function advanceTime(durationSec) {
   for (let turn = 0; turn < 3; turn += 1) await act(() => advanceClock(0));
 }
 
-/** Renders the real routes over `app`, a result of `launchServices`. */
-export async function renderScreens(app, initialUrl = "/") {
-  const wrapper = ({ children }) => <AppProviders services={app.services}>{children}</AppProviders>;
+/** Renders the real routes over `app`, a result of `launchServices`. `onCommit` counts renders. */
+export async function renderScreens(app, initialUrl = "/", onCommit = () => {}) {
+  const wrapper = ({ children }) => (
+    <AppProviders services={app.services}>
+      <Profiler id="app" onRender={onCommit}>
+        {children}
+      </Profiler>
+    </AppProviders>
+  );
   renderRouter("src/app", { initialUrl, wrapper });
   await advanceTime(0);
   return app;
@@ -27,7 +34,7 @@ export async function renderCalibratedApp({ mode = "earbud", initialUrl, adapter
   const app = await launchServices(adapters);
   await calibrateMode(app, mode);
   await prepare?.(app);
-  return renderScreens(app, initialUrl);
+  return renderScreens(app, initialUrl, onCommit);
 }
 
 export async function pressControl(name, role = "button") {
@@ -47,4 +54,12 @@ export async function applyChange(action) {
 export async function startCheckIn({ services }) {
   await pressControl("Start check-in");
   await act(() => passNeutralCheck(services.session));
+}
+
+/** Moves the slider `name` one step as a screen reader does: "increment" or "decrement". */
+export async function adjustSlider(name, actionName) {
+  fireEvent(screen.getByRole("adjustable", { name }), "accessibilityAction", {
+    nativeEvent: { actionName },
+  });
+  await advanceTime(0);
 }

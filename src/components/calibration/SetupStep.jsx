@@ -38,12 +38,16 @@ export default function SetupStep({ header }) {
   return (
     <ScreenLayout background="card" header={header} footer={footer}>
       <ModeSwitch mode={mode} onSelect={calibrationFlow.open} />
-      {issue ? <SensorIssue issue={issue} /> : <Instructions mode={mode} />}
+      {issue ? (
+        <SensorIssue issue={issue} />
+      ) : (
+        <Instructions mode={mode} isReceiving={isReceiving} />
+      )}
     </ScreenLayout>
   );
 }
 
-function Instructions({ mode }) {
+function Instructions({ mode, isReceiving }) {
   const { t } = useTranslation();
   const size = useIllustrationSize(248, 550);
   const isDesk = mode === "camera";
@@ -58,7 +62,7 @@ function Instructions({ mode }) {
       />
       <View style={styles.pills}>
         <SignalPill mode={mode} />
-        {isDesk && <ShouldersPill />}
+        {isDesk && isReceiving && <ShouldersPill />}
       </View>
       {isDesk && <CameraNotes />}
     </View>

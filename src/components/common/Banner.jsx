@@ -16,11 +16,11 @@ const TONE_ICONS = {
   error: "alert-circle",
 };
 
-/** A message that the screen reader announces. `action` is `{ icon, label, onPress }`. */
-export default function Banner({ message, tone = "info", action }) {
+/** The screen reader speaks `announcement`. `action` is `{ icon, label, onPress }`. */
+export default function Banner({ message, announcement = message, tone = "info", action }) {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
-  useAnnouncement(message);
+  useAnnouncement(announcement);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>

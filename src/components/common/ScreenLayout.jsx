@@ -22,6 +22,7 @@ export default function ScreenLayout({
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const paddingBottom = footer ? Math.max(insets.bottom, SPACING.sm) : insets.bottom;
 
   return (
     <View style={[styles.fill, { backgroundColor: colors[background] }]}>
@@ -37,7 +38,7 @@ export default function ScreenLayout({
         <View style={[styles.fill, styles.column, contentStyle]}>{children}</View>
       )}
       <NoticeArea />
-      <View style={[footer && styles.bar, { paddingBottom: insets.bottom }]}>
+      <View style={[footer && styles.bar, { paddingBottom }]}>
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
     </View>

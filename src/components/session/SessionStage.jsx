@@ -24,11 +24,17 @@ export default function SessionStage({ view, issue }) {
   const { posture, title, body, bannerMessage } = useSessionStatus(view, issue);
   const isDesk = view.mode === "camera";
   const size = useIllustrationSize(328, 516 + (isDesk ? 30 : 0) + (bannerMessage ? 60 : 0));
-  useAnnouncement(bannerMessage ? `${title}. ${bannerMessage}` : title);
+  useAnnouncement(bannerMessage ? null : title);
 
   return (
     <View style={[stageStyles.stage, styles.stage]}>
-      {bannerMessage && <Banner tone="warning" message={bannerMessage} />}
+      {bannerMessage && (
+        <Banner
+          tone="warning"
+          message={bannerMessage}
+          announcement={`${title}. ${bannerMessage}`}
+        />
+      )}
       <LiveFigure
         size={size}
         offsetDeg={offsetDeg}

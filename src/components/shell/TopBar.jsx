@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "@/components/common/Icon";
 import Touchable from "@/components/common/Touchable";
 import Typography from "@/components/common/Typography";
-import PlumbBobIcon from "@/components/icons/PlumbBobIcon";
 import { SPACING } from "@/constants/sizes";
-import { createThemedStyles, useColors } from "@/styles/theme";
-import { getTextStyle } from "@/styles/typography";
+import { createThemedStyles } from "@/styles/theme";
+
+import Wordmark from "./Wordmark";
 
 const TABS = {
   index: { icon: "sunny", labelKey: "tabs.today" },
@@ -21,17 +21,11 @@ const TABS = {
 export default function TopBar({ state, navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
-      <View style={styles.wordmark}>
-        <PlumbBobIcon size={28} color={colors.primary} />
-        <Typography color="primary" allowFontScaling={false} style={styles.appName}>
-          {t("common.appName")}
-        </Typography>
-      </View>
+      <Wordmark />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { icon, labelKey } = TABS[route.name];
@@ -61,14 +55,6 @@ export default function TopBar({ state, navigation }) {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
-  wordmark: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 2,
-    paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.sm,
-  },
-  appName: getTextStyle("title", "en"),
   tabs: { flexDirection: "row", paddingHorizontal: SPACING.xs },
   tab: { flexGrow: 1, minWidth: "22%", alignItems: "center", gap: 2, paddingTop: SPACING.md },
   underline: { width: 44, height: 3, marginTop: SPACING.xs, borderRadius: 2 },

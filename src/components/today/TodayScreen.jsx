@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import EmptyState from "@/components/common/EmptyState";
 import ErrorState from "@/components/common/ErrorState";
+import ListRow from "@/components/common/ListRow";
 import RowGroup from "@/components/common/RowGroup";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import Skeleton from "@/components/common/Skeleton";
@@ -11,6 +12,7 @@ import PainLogRow from "@/components/pain/PainLogRow";
 import SessionRow from "@/components/summary/SessionRow";
 import { useIllustrationSize } from "@/hooks/useLayoutScale";
 import { useServices, useServiceState } from "@/hooks/useServices";
+import { useColors } from "@/styles/theme";
 
 import TodayActions from "./TodayActions";
 import TodayHero from "./TodayHero";
@@ -29,6 +31,7 @@ export default function TodayScreen() {
 }
 
 function TodayOverview() {
+  const { t } = useTranslation();
   const { history } = useServices();
   const today = useServiceState("calendar", (calendar) => calendar.today);
   const query = useQuery({
@@ -46,6 +49,13 @@ function TodayOverview() {
       <TodayHero total={todayTotal} />
       <WeekCard totals={query.data} />
       <RowGroup>
+        {todayTotal.sessions.length === 0 && (
+          <ListRow
+            icon="sunny-outline"
+            title={t("today.empty.title")}
+            subtitle={t("today.empty.body")}
+          />
+        )}
         {todayTotal.sessions.map((session) => (
           <SessionRow key={session.id} session={session} />
         ))}
@@ -57,12 +67,13 @@ function TodayOverview() {
 
 function CalibrationPrompt() {
   const { t } = useTranslation();
+  const colors = useColors();
   const size = useIllustrationSize(200, 560);
 
   return (
     <>
       <EmptyState
-        illustration={<FigureIllustration size={size} />}
+        illustration={<FigureIllustration size={size} backgroundColor={colors.card} />}
         title={t("today.uncalibrated.title")}
         body={t("today.uncalibrated.body")}
       />
