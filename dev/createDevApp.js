@@ -7,6 +7,7 @@ import { createServices } from "@/services/createServices";
 
 import { createAutoSlump } from "./autoSlump";
 import { createFakeAdapters } from "./createFakeAdapters";
+import { createFakeBilling } from "./fakeBilling";
 import { createFakeStorage } from "./fakeStorage";
 import { createFakeSystem } from "./fakeSystem";
 
@@ -14,6 +15,7 @@ import { createFakeSystem } from "./fakeSystem";
 export function createDevApp(realAdapters) {
   const { appVersion, createId, openUrl, getLocalePreferences } = createSystem();
   const adapters = createFakeAdapters({
+    billing: createFakeBilling({ storage: AsyncStorage }),
     cuePlayer: createCuePlayer(),
     storage: createFakeStorage(AsyncStorage),
     system: { ...createFakeSystem(getLocalePreferences()), appVersion, createId, openUrl },

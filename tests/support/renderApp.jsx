@@ -30,7 +30,13 @@ export async function renderScreens(app, initialUrl = "/", onCommit = () => {}) 
  * Renders the app for a user who has finished onboarding and calibrated `mode`. `adapters`
  * replaces fakes, and `prepare(app)` runs before the first render.
  */
-export async function renderCalibratedApp({ mode = "earbud", initialUrl, adapters, prepare } = {}) {
+export async function renderCalibratedApp({
+  mode = "earbud",
+  initialUrl,
+  adapters,
+  prepare,
+  onCommit,
+} = {}) {
   const app = await launchServices(adapters);
   await calibrateMode(app, mode);
   await prepare?.(app);
