@@ -85,7 +85,7 @@ const plugins = [
   ["./plugins/withAccentColor", { lightColor: PRIMARY_COLOR, darkColor: "#7AA5FA" }],
   ["./plugins/withAsyncStorageSize", { sizeMb: 64 }],
   ["./plugins/withNotificationIcon", { image: "./assets/images/notification-icon.png" }],
-  "expo-router",
+  ["expo-router", { sitemap: false }],
   [
     "expo-splash-screen",
     {

@@ -29,6 +29,7 @@ export default function RootLayout() {
           <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
           <Stack.Screen name="export" />
           <Stack.Screen name="about" />
+          <Stack.Screen name="[...unknown]" />
         </Stack.Protected>
         <Stack.Screen name="calibrate" />
         <Stack.Screen name="privacy" options={MODAL_OPTIONS} />

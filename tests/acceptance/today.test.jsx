@@ -42,7 +42,7 @@ describe("Today", () => {
     await pressControl("Desk", "radio");
     await pressControl("Calibrate");
 
-    expect(screen.getByText("Desk mode uses the camera")).toBeOnTheScreen();
+    expect(screen.getByText("Stand your phone up")).toBeOnTheScreen();
   });
 });
 

@@ -22,6 +22,8 @@ export async function renderScreens(app, initialUrl = "/", onCommit = () => {}) 
     </AppProviders>
   );
   renderRouter("src/app", { initialUrl, wrapper });
+  // renderRouter installs a new fake clock, which drops the timers that were pending.
+  await act(async () => app.services.calendar.load());
   await advanceTime(0);
   return app;
 }

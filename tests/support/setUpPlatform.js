@@ -3,3 +3,8 @@ jest.mock("react-native-keyboard-controller", () =>
 );
 
 require("./launchServices").installFakeClock();
+
+// By default a query notifies through a timer, which the fake clock would hold back.
+require("@tanstack/react-query").notifyManager.setScheduler((notify) =>
+  Promise.resolve().then(notify),
+);
