@@ -30,17 +30,18 @@ export default function OfferStep({ onPurchased }) {
     operation,
     pendingProductId,
   } = useServiceState("entitlement");
-  const [selectedId, setSelectedId] = useState(null);
+  const [pressedId, setPressedId] = useState(null);
   // Prices and trial eligibility change, so each visit asks the store again.
   const query = useQuery({ queryKey: ["products"], queryFn: entitlement.getProducts, gcTime: 0 });
 
   const products = query.isSuccess ? query.data : [];
   const unownedProducts = products.filter(({ productId }) => productId !== ownedId);
   const selectedProduct =
-    unownedProducts.find(({ productId }) => productId === selectedId) ?? unownedProducts[0];
+    unownedProducts.find(({ productId }) => productId === pressedId) ?? unownedProducts[0];
+  const selectedId = selectedProduct?.productId;
 
   async function purchaseSelectedProduct() {
-    if (await entitlement.purchaseProduct(selectedProduct.productId)) onPurchased();
+    if (await entitlement.purchaseProduct(selectedId)) onPurchased();
   }
 
   const header = (
@@ -76,10 +77,10 @@ export default function OfferStep({ onPurchased }) {
       {query.isSuccess && (
         <PlanList
           products={products}
-          selectedId={selectedProduct?.productId}
+          selectedId={selectedId}
           ownedId={ownedId}
           isDisabled={operation !== null}
-          onSelect={setSelectedId}
+          onSelect={setPressedId}
         />
       )}
       {isLargeText && terms}
