@@ -11,5 +11,14 @@ const entrySchema = sessionSchema.pick({
 
 /** Holds the sessions that still have to be written to the health store. */
 export function createHealthQueueRepository({ recordStore }) {
-  return { list: () => recordStore.read(KEY, entrySchema) };
+  const updateEntries = (transform) => recordStore.update(KEY, entrySchema, transform);
+  const omitEntry = (entries, id) => entries.filter((entry) => entry.id !== id);
+
+  return {
+    list: () => recordStore.read(KEY, entrySchema),
+    add: (session) =>
+      updateEntries((entries) => [...omitEntry(entries, session.id), entrySchema.parse(session)]),
+    remove: (id) => updateEntries((entries) => omitEntry(entries, id)),
+    clear: () => recordStore.write(KEY, []),
+  };
 }
