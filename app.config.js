@@ -78,8 +78,9 @@ const android = {
 };
 
 const plugins = [
-  // The mod of the first plugin runs last, so this one sees what expo-widgets adds.
+  // The mod of the first plugin runs last, so these two see what expo-widgets adds.
   "./plugins/withoutPushEntitlement",
+  ["./plugins/withWidgetLanguages", { languages }],
   "./plugins/withConnectedDeviceService",
   "./plugins/withoutDataExtraction",
   ["./plugins/withAccentColor", { lightColor: PRIMARY_COLOR, darkColor: "#7AA5FA" }],
