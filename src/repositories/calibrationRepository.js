@@ -5,6 +5,7 @@ import { getMonth } from "@/domain/localDate";
 
 import { createMonthlyCollection } from "./storage/monthlyCollection";
 
+const KIND = "calibrations";
 const CURRENT_KEY = "currentCalibrations";
 
 const vectorSchema = z.tuple([z.number(), z.number(), z.number()]);
@@ -28,13 +29,28 @@ export const calibrationSchema = z.object({
  * Every calibration goes into a monthly archive as inactive. The latest for each sensor is also
  * under one small key, which alone says what is active and is all that start-up reads.
  */
-export function createCalibrationRepository({ recordStore }) {
-  const archive = createMonthlyCollection(recordStore, "calibrations", calibrationSchema);
+export function createCalibrationRepository({ recordStore, lockHistory, syncQueue }) {
+  const archive = createMonthlyCollection(recordStore, KIND, calibrationSchema);
 
   return {
     listCurrent: () => recordStore.read(CURRENT_KEY, calibrationSchema),
-    writeCurrent: (calibrations) => recordStore.write(CURRENT_KEY, calibrations),
+
+    // The lock keeps this write behind an earlier `addToArchive`.
+    writeCurrent: (calibrations) => lockHistory(() => recordStore.write(CURRENT_KEY, calibrations)),
+
     addToArchive: (calibration) =>
-      archive.upsert(getMonth(calibration.createdAt), { ...calibration, active: false }),
+      lockHistory(async () => {
+        const month = getMonth(calibration.createdAt);
+        await syncQueue.add(KIND, [month]);
+        await archive.upsert(month, { ...calibration, active: false });
+      }),
+
+    replica: {
+      schema: calibrationSchema.extend({ active: z.literal(false) }),
+      isInMonth: (calibration, month) => getMonth(calibration.createdAt) === month,
+      listMonths: archive.listMonths,
+      listRecords: archive.listByMonth,
+      upsertRecords: (month, calibrations) => archive.upsert(month, ...calibrations),
+    },
   };
 }

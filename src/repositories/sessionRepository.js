@@ -7,6 +7,8 @@ import { groupBy } from "@/utils/collections";
 
 import { createMonthlyCollection } from "./storage/monthlyCollection";
 
+const KIND = "sessions";
+
 const countSchema = z.int().nonnegative();
 
 export const sessionSchema = z.object({
@@ -35,30 +37,38 @@ function encodeDriftEvent({ startOffsetSec, durationSec, peakOffsetDeg, shoulder
   return [startOffsetSec, durationSec, peakOffsetDeg, shouldersFlag];
 }
 
+function encodeRecord({ session, driftEvents }) {
+  return { ...session, drifts: driftEvents.map(encodeDriftEvent) };
+}
+
+const getSessionMonth = (session) => getMonth(session.localDate);
+
 function decodeDriftEvents({ id, rows }) {
   return rows.map(([startOffsetSec, durationSec, peakOffsetDeg, shouldersFlag], index) =>
     createDriftEvent(id, index, { startOffsetSec, durationSec, peakOffsetDeg, shouldersFlag }),
   );
 }
 
-export function createSessionRepository({ recordStore, events }) {
-  const sessions = createMonthlyCollection(recordStore, "sessions", sessionSchema);
+export function createSessionRepository({ recordStore, events, lockHistory, syncQueue }) {
+  const sessions = createMonthlyCollection(recordStore, KIND, sessionSchema);
   const driftRows = createMonthlyCollection(recordStore, "driftEvents", driftRowsSchema);
 
+  /** Each of `records` is a session with its drift rows as `drifts`. */
+  async function upsertRecords(month, records) {
+    const newRows = records
+      .filter(({ drifts }) => drifts.length > 0)
+      .map(({ id, drifts }) => ({ id, rows: drifts }));
+    // Drift events go first, so that a stored session always has them.
+    if (newRows.length > 0) await driftRows.upsert(month, ...newRows);
+    await sessions.upsert(month, ...records.map(({ drifts, ...session }) => session));
+  }
+
   async function saveMany(records) {
-    for (const [month, monthRecords] of groupBy(records, ({ session }) =>
-      getMonth(session.localDate),
-    )) {
-      // Drift events go first, so that a stored session always has them.
-      await driftRows.upsert(
-        month,
-        ...monthRecords.map(({ session, driftEvents }) => ({
-          id: session.id,
-          rows: driftEvents.map(encodeDriftEvent),
-        })),
-      );
-      await sessions.upsert(month, ...monthRecords.map(({ session }) => session));
-    }
+    const recordsByMonth = groupBy(records.map(encodeRecord), getSessionMonth);
+    await lockHistory(async () => {
+      await syncQueue.add(KIND, [...recordsByMonth.keys()]);
+      for (const [month, monthRecords] of recordsByMonth) await upsertRecords(month, monthRecords);
+    });
     events.emit("historyChanged");
   }
 
@@ -83,5 +93,23 @@ export function createSessionRepository({ recordStore, events }) {
       sessions.updateMonth(getMonth(localDate), (records) =>
         records.map((record) => (record.id === id ? { ...record, healthWritten: true } : record)),
       ),
+
+    replica: {
+      schema: sessionSchema.extend({ drifts: driftRowsSchema.shape.rows }),
+      isInMonth: (record, month) => getSessionMonth(record) === month,
+      listMonths: sessions.listMonths,
+      async listRecords(month) {
+        const rowsById = new Map(
+          (await driftRows.listByMonth(month)).map(({ id, rows }) => [id, rows]),
+        );
+        return (await sessions.listByMonth(month)).map((session) => ({
+          ...session,
+          // The flag describes this phone's health store only.
+          healthWritten: false,
+          drifts: rowsById.get(session.id) ?? [],
+        }));
+      },
+      upsertRecords,
+    },
   };
 }

@@ -13,9 +13,10 @@ export function createFaultyStorage(values = new Map()) {
   let fault = null;
   let remainingWriteCount = Infinity;
   let hasFaulted = false;
+  let isKilled = false;
 
   async function suspendIfKilled() {
-    if (hasFaulted && fault === "kill") await new Promise(() => {});
+    if (isKilled) await new Promise(() => {});
   }
 
   async function runRead(read) {
@@ -27,6 +28,7 @@ export function createFaultyStorage(values = new Map()) {
     const isFaulty = remainingWriteCount === 0;
     remainingWriteCount -= 1;
     hasFaulted ||= isFaulty;
+    isKilled ||= isFaulty && fault === "kill";
     await suspendIfKilled();
     if (isFaulty) throw new Error(`Cannot write key "${key}": injected failure`);
     return write();
@@ -45,6 +47,9 @@ export function createFaultyStorage(values = new Map()) {
 
     values,
     hasFaulted: () => hasFaulted,
+    kill() {
+      isKilled = true;
+    },
 
     /** Injects `nextFault`, one of STORAGE_FAULTS, after `writeIndex` more successful writes. */
     injectFault(nextFault, writeIndex) {

@@ -1,5 +1,11 @@
 import { listMonthsBetween } from "@/domain/localDate";
 
+/** Returns the records whose `localDate` is from `firstDate` to `lastDate`, inclusive. */
+export async function listByDateRange(listByMonth, firstDate, lastDate) {
+  const months = await Promise.all(listMonthsBetween(firstDate, lastDate).map(listByMonth));
+  return months.flat().filter(({ localDate }) => localDate >= firstDate && localDate <= lastDate);
+}
+
 /** Records with an `id`, stored under one key a month: `<name>/<YYYY-MM>`. */
 export function createMonthlyCollection(recordStore, name, schema) {
   const listByMonth = (month) => recordStore.read(`${name}/${month}`, schema);
@@ -13,13 +19,7 @@ export function createMonthlyCollection(recordStore, name, schema) {
     /** Returns the months that have records, oldest first. */
     listMonths: () => recordStore.listKeySuffixes(`${name}/`),
 
-    /** Returns the records whose `localDate` is from `firstDate` to `lastDate`, inclusive. */
-    async listByDateRange(firstDate, lastDate) {
-      const months = await Promise.all(listMonthsBetween(firstDate, lastDate).map(listByMonth));
-      return months
-        .flat()
-        .filter(({ localDate }) => localDate >= firstDate && localDate <= lastDate);
-    },
+    listByDateRange: (firstDate, lastDate) => listByDateRange(listByMonth, firstDate, lastDate),
 
     async find(month, id) {
       return (await listByMonth(month)).find((record) => record.id === id) ?? null;
@@ -30,8 +30,5 @@ export function createMonthlyCollection(recordStore, name, schema) {
         const newIds = new Set(newRecords.map(({ id }) => id));
         return [...records.filter(({ id }) => !newIds.has(id)), ...newRecords];
       }),
-
-    remove: (month, id) =>
-      updateMonth(month, (records) => records.filter((record) => record.id !== id)),
   };
 }

@@ -1,0 +1,211 @@
+import fc from "fast-check";
+
+import { SyncError } from "@/domain/sync/syncError";
+
+import { createFakeCloud, createFakeCloudSync } from "../../../dev/fakeCloudSync";
+import { createSeededRandom } from "../../../dev/seededRandom";
+import {
+  advanceClock,
+  installFakeClock,
+  TEST_START_TIME,
+} from "../../../tests/support/launchServices";
+import {
+  generateHeavyHistory,
+  launchSyncedDevice,
+  listAllRecords,
+  PAIN_ENTRY,
+  readHistory,
+  restartDevice,
+  syncDevices,
+} from "../../../tests/support/syncDevices";
+
+installFakeClock();
+
+const DATES = ["2026-11-30", "2026-12-15", "2027-01-08"];
+const SESSION_RECORDS = generateHeavyHistory(8).sessions;
+
+/** Until `repair()`, loses acknowledgements, and duplicates and reorders deliveries. */
+function createUnreliableCloudSync(cloud, random) {
+  const cloudSync = createFakeCloudSync({ cloud });
+  let faultProbability = 0.3;
+  const isFaulty = () => random.getFraction() < faultProbability;
+
+  const loseAcknowledgement = (method) => async (argument, connection) => {
+    const result = await method(argument, connection);
+    if (isFaulty()) throw new SyncError("offline", "The acknowledgement was lost");
+    return result;
+  };
+
+  // The cursor lists the delivered ids, so that a batch can arrive long after a later one.
+  const deliveredBatches = [];
+  async function pull(since, connection) {
+    await cloudSync.pull(null, connection);
+    const deliveredIds = JSON.parse(since ?? "[]");
+    const batches = [...cloud.textsById]
+      .filter(([id]) => !deliveredIds.includes(id) && !isFaulty())
+      .map(([id, text]) => ({ id, text }));
+    const cursor = JSON.stringify([...deliveredIds, ...batches.map(({ id }) => id)]);
+    deliveredBatches.push(...batches);
+    if (deliveredBatches.length > 0 && isFaulty()) batches.push(random.pickItem(deliveredBatches));
+    return { batches: isFaulty() ? batches.reverse() : batches, cursor, hasMore: false };
+  }
+
+  return {
+    ...cloudSync,
+    pull,
+    push: loseAcknowledgement(cloudSync.push),
+    deleteBatches: loseAcknowledgement(cloudSync.deleteBatches),
+    repair() {
+      faultProbability = 0;
+      cloudSync.setDelay(0);
+      cloudSync.setErrorCode(null);
+    },
+  };
+}
+
+/** Adds to `model` the version of entry `id` that `device` has just stored. */
+async function recordVersion(model, device, id, entry) {
+  const { replica } = device.painEntries;
+  const months = await replica.listMonths();
+  const versions = (await Promise.all(months.map((month) => replica.listRecords(month)))).flat();
+  const { updatedAt } = versions.find((version) => version.id === id);
+  const rank = `${updatedAt} ${device.system.createId()}`;
+  if (rank > (model.winnersById.get(id)?.rank ?? "")) {
+    model.winnersById.set(id, { rank, entry: entry && { ...entry, updatedAt } });
+  }
+}
+
+async function pickEntry(device, random) {
+  return random.pickItem(await listAllRecords(device.painEntries));
+}
+
+/** Each action may return a device that replaces the one that it was given. */
+const ACTIONS = {
+  async addEntry({ device, model, random, now, stepName }) {
+    const entry = {
+      ...PAIN_ENTRY,
+      id: stepName,
+      note: stepName,
+      localDate: random.pickItem(DATES),
+      updatedAt: now,
+    };
+    await device.painEntries.save(entry);
+    await recordVersion(model, device, entry.id, entry);
+  },
+  async editEntry({ device, model, random, now, stepName }) {
+    const previousEntry = await pickEntry(device, random);
+    if (!previousEntry) return;
+    const entry = {
+      ...previousEntry,
+      note: stepName,
+      localDate: random.pickItem(DATES),
+      updatedAt: now,
+    };
+    await device.painEntries.save(entry, previousEntry);
+    await recordVersion(model, device, entry.id, entry);
+  },
+  async deleteEntry({ device, model, random, now }) {
+    const entry = await pickEntry(device, random);
+    if (!entry) return;
+    await device.painEntries.remove({ ...entry, updatedAt: now });
+    await recordVersion(model, device, entry.id, null);
+  },
+  async addSession({ device, model }) {
+    model.sessions.push(SESSION_RECORDS[model.sessions.length]);
+    await device.sessions.save(model.sessions.at(-1));
+  },
+  requestSync: ({ device }) => device.sync.syncNow(),
+  setConnectivity: ({ device, random }) =>
+    device.cloudSync.setErrorCode(random.pickItem(["offline", null, null])),
+  async toggleSync({ device }) {
+    if (device.settings.store.getState().syncEnabled) await device.sync.turnOff();
+    // It rejects during an outage, and sync then stays off.
+    else device.sync.turnOn().catch(() => {});
+  },
+  restartApp: ({ device }) => restartDevice(device),
+};
+
+const FREQUENT_ACTION_NAMES = [
+  "addEntry",
+  "editEntry",
+  "editEntry",
+  "requestSync",
+  "requestSync",
+  "requestSync",
+];
+
+const scenarioArbitrary = fc.record({
+  seed: fc.nat(),
+  clockSkewsMs: fc.array(fc.constantFrom(0, -86_400_000, -2000, 3_600_000), {
+    minLength: 3,
+    maxLength: 3,
+  }),
+  steps: fc.array(
+    fc.record({
+      deviceIndex: fc.nat(2),
+      actionName: fc.constantFrom(...Object.keys(ACTIONS), ...FREQUENT_ACTION_NAMES),
+      delayMs: fc.constantFrom(0, 50, 150, 1150, 6000),
+    }),
+    { maxLength: 60, size: "max" },
+  ),
+});
+
+/** Runs `scenario` on three devices, then lets them sync without faults. */
+async function runScenario({ seed, clockSkewsMs, steps }) {
+  jest.clearAllTimers();
+  jest.setSystemTime(TEST_START_TIME);
+  const random = createSeededRandom(seed);
+  const cloud = createFakeCloud();
+  const model = { winnersById: new Map(), sessions: [] };
+  const devices = [];
+  for (const deviceId of ["a", "b", "c"]) {
+    const adapters = {
+      cloudSync: createUnreliableCloudSync(cloud, random),
+      system: { createId: () => deviceId },
+    };
+    adapters.cloudSync.setDelay(0);
+    devices.push(await launchSyncedDevice(cloud, adapters));
+    adapters.cloudSync.setDelay(100);
+  }
+
+  for (const [index, { deviceIndex, actionName, delayMs }] of steps.entries()) {
+    const device = devices[deviceIndex];
+    const now = new Date(Date.now() + clockSkewsMs[deviceIndex]).toISOString();
+    const stepName = `step-${String(index).padStart(2, "0")}`;
+    devices[deviceIndex] =
+      (await ACTIONS[actionName]({ device, model, random, now, stepName })) ?? device;
+    await advanceClock(delayMs / 1000);
+  }
+
+  for (const device of devices) device.cloudSync.repair();
+  await advanceClock(1);
+  for (const { settings, sync } of devices) {
+    if (!settings.store.getState().syncEnabled) await sync.turnOn();
+  }
+  await syncDevices(...devices, ...devices);
+
+  const painEntries = [...model.winnersById.values()].flatMap(({ entry }) => entry ?? []);
+  return { devices, expectedHistory: { sessions: model.sessions, painEntries } };
+}
+
+test("three devices converge on every session and on the last write to each pain entry", () =>
+  fc.assert(
+    fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+      const { devices, expectedHistory } = await runScenario(scenario);
+
+      for (const device of devices) expect(await readHistory(device)).toEqual(expectedHistory);
+    }),
+    { seed: 1, numRuns: 60 },
+  ));
+
+test("the cloud ends with the content of current pain entries only", () =>
+  fc.assert(
+    fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+      const { devices, expectedHistory } = await runScenario(scenario);
+
+      const records = devices[0].cloudSync.listTexts().flatMap((text) => JSON.parse(text).records);
+      const getNotes = (entries) => new Set(entries.flatMap(({ note }) => note ?? []));
+      expect(getNotes(records)).toEqual(getNotes(expectedHistory.painEntries));
+    }),
+    { seed: 2, numRuns: 40 },
+  ));
