@@ -3,6 +3,9 @@
 import { replayModels } from "./modelRecording";
 import { trackMinute } from "./trackMinute";
 
+const RUN_COUNT = 3;
+
 process.once("message", ({ scene, recording }) => {
-  process.send(trackMinute(replayModels(recording), scene).durationMs);
+  const timeRun = () => trackMinute(replayModels(recording), scene).durationMs;
+  process.send(Math.min(...Array.from({ length: RUN_COUNT }, timeRun)));
 });

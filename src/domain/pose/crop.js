@@ -30,39 +30,59 @@ export function createInputTensor(size, minValue) {
 }
 
 /**
- * Fills `tensor` with the nearest pixels of `crop`, multiplied by `gain`, and with black outside
- * the image. The inner loop runs 37,000 times a frame without a JIT, so it uses only local
- * variables and integer arithmetic.
+ * Returns the `[first, end)` steps for which the integer `start + step * stepSize` is at least 0 and
+ * below `limit`. The halves make a `stepSize` of 0 give infinite bounds and never NaN.
  */
+function getStepRange(start, stepSize, limit) {
+  "worklet";
+  const stepAtZero = Math.ceil((-0.5 - start) / stepSize);
+  const stepAtLimit = Math.ceil((limit - 0.5 - start) / stepSize);
+  return stepAtZero < stepAtLimit ? [stepAtZero, stepAtLimit] : [stepAtLimit, stepAtZero];
+}
+
+/**
+ * Fills one row of `tensor` from the part of a line, given in fixed point, that is inside `image`.
+ * The loop runs 37,000 times a frame without a JIT, so it has no calls, branches or fractions.
+ */
+function fillRow(tensor, row, image, { startX, startY, stepX, stepY }) {
+  "worklet";
+  const { size, values, valueByByte } = tensor;
+  const { data, origin, xStride, yStride, redOffset, blueOffset } = image;
+  const shift = FIXED_POINT_BITS;
+  const xRange = getStepRange(startX, stepX, image.width << shift);
+  const yRange = getStepRange(startY, stepY, image.height << shift);
+  const firstColumn = Math.max(0, xRange[0], yRange[0]);
+  const endIndex = (row * size + Math.min(size, xRange[1], yRange[1])) * 3;
+
+  let x = startX + firstColumn * stepX;
+  let y = startY + firstColumn * stepY;
+  for (let index = (row * size + firstColumn) * 3; index < endIndex; index += 3) {
+    const pixelIndex = origin + (x >> shift) * xStride + (y >> shift) * yStride;
+    values[index] = valueByByte[data[pixelIndex + redOffset]];
+    values[index + 1] = valueByByte[data[pixelIndex + 1]];
+    values[index + 2] = valueByByte[data[pixelIndex + blueOffset]];
+    x += stepX;
+    y += stepY;
+  }
+}
+
+/** Fills `tensor` with the nearest pixels of `crop` times `gain`, and with black outside `image`. */
 export function fillInputTensor(tensor, image, crop, gain) {
   "worklet";
   const { size, minValue, values, valueByByte } = tensor;
-  const { data, width, height, origin, xStride, yStride, redOffset, blueOffset } = image;
   for (let byte = 0; byte < 256; byte++) {
     valueByByte[byte] = minValue + (1 - minValue) * Math.min(1, (byte * gain) / 255);
   }
   values.fill(minValue);
 
-  const shift = FIXED_POINT_BITS;
-  const unit = 1 << shift;
-  const stepX = Math.round((Math.cos(crop.angleRad) * crop.sizePx * unit) / size);
-  const stepY = Math.round((Math.sin(crop.angleRad) * crop.sizePx * unit) / size);
+  const toFixedPoint = (pixels) => Math.round(pixels * (1 << FIXED_POINT_BITS)) | 0;
+  const [firstX, firstY] = mapCropToImage(crop, 0.5 / size, 0.5 / size).map(toFixedPoint);
+  const stepX = toFixedPoint((Math.cos(crop.angleRad) * crop.sizePx) / size);
+  const stepY = toFixedPoint((Math.sin(crop.angleRad) * crop.sizePx) / size);
+  const line = { startX: firstX, startY: firstY, stepX, stepY };
   for (let row = 0; row < size; row++) {
-    const rowStart = mapCropToImage(crop, 0.5 / size, (row + 0.5) / size);
-    let fixedX = Math.round(rowStart[0] * unit);
-    let fixedY = Math.round(rowStart[1] * unit);
-    const endIndex = (row + 1) * size * 3;
-    for (let index = row * size * 3; index < endIndex; index += 3) {
-      const x = fixedX >> shift;
-      const y = fixedY >> shift;
-      if (x >= 0 && y >= 0 && x < width && y < height) {
-        const pixelIndex = origin + x * xStride + y * yStride;
-        values[index] = valueByByte[data[pixelIndex + redOffset]];
-        values[index + 1] = valueByByte[data[pixelIndex + 1]];
-        values[index + 2] = valueByByte[data[pixelIndex + blueOffset]];
-      }
-      fixedX += stepX;
-      fixedY += stepY;
-    }
+    fillRow(tensor, row, image, line);
+    line.startX -= stepY;
+    line.startY += stepX;
   }
 }

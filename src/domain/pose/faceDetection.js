@@ -44,7 +44,7 @@ export function isSameFace(crop, otherCrop) {
 }
 
 /** Returns one crop, with the eyes level, for each face scoring over 0.5, the largest first. */
-export function decodeFaceCrops({ coordinates, logits }, searchCrop) {
+export function decodeFaceCrops({ coordinates, scores: logits }, searchCrop) {
   "worklet";
   const anchorIndices = [];
   for (let index = 0; index < logits.length; index++) {

@@ -73,8 +73,8 @@ export function fitLandmarks(runner, image, crop, landmarks) {
   "worklet";
   // The exposure follows the face alone, so that a window behind the user does not set it.
   const gain = getExposureGain(image, { ...crop, sizePx: crop.sizePx / 2 / CROP_TO_BOUNDS_RATIO });
-  const { coordinates, logits } = runModel(runner, image, crop, gain);
-  if (!(logits[0] > 0)) return null;
+  const { coordinates, scores: presenceLogits } = runModel(runner, image, crop, gain);
+  if (!(presenceLogits[0] > 0)) return null;
   decodeLandmarks(coordinates, crop, landmarks);
   return getLandmarkCrop(landmarks);
 }

@@ -4,6 +4,7 @@ import { createModelRunner } from "./inference";
 
 const MAX_FIT_COUNT = 3;
 const MAX_SETTLED_CROP_CHANGE = 0.05;
+const MAX_FOLLOWED_CROP_CHANGE = 0.15;
 const LARGER_FACE_SEARCH_INTERVAL_MS = 2000;
 
 export function createFaceTracker(models) {
@@ -17,7 +18,8 @@ export function createFaceTracker(models) {
   };
 }
 
-function isCropSettled(crop, nextCrop) {
+/** Returns how far the crop moved, grew or turned, as a fraction of its size. */
+function getCropChange(crop, nextCrop) {
   "worklet";
   const changePx = Math.hypot(
     nextCrop.centerX - crop.centerX,
@@ -25,7 +27,7 @@ function isCropSettled(crop, nextCrop) {
     nextCrop.sizePx - crop.sizePx,
     ((nextCrop.angleRad - crop.angleRad) * crop.sizePx) / 2,
   );
-  return changePx < MAX_SETTLED_CROP_CHANGE * crop.sizePx;
+  return changePx / crop.sizePx;
 }
 
 /** Landmarks from a badly placed crop are biased, so the fit repeats after a large movement. */
@@ -34,7 +36,7 @@ function fitUntilSettled(tracker, image, initialCrop) {
   let crop = initialCrop;
   for (let fitCount = 0; fitCount < MAX_FIT_COUNT; fitCount++) {
     const nextCrop = fitLandmarks(tracker.faceRunner, image, crop, tracker.landmarks);
-    if (!nextCrop || isCropSettled(crop, nextCrop)) return nextCrop;
+    if (!nextCrop || getCropChange(crop, nextCrop) < MAX_SETTLED_CROP_CHANGE) return nextCrop;
     crop = nextCrop;
   }
   return crop;
@@ -71,13 +73,19 @@ function findLargerFaceCrops(tracker, image, timeMs) {
   );
 }
 
+/** After a jump the model can settle on a part of the face, so such a fit is discarded. */
+function followFace(tracker, image, timeMs) {
+  "worklet";
+  if (!tracker.crop) return null;
+  const largerCrop = fitFirstFace(tracker, image, findLargerFaceCrops(tracker, image, timeMs));
+  if (largerCrop) return largerCrop;
+  const crop = fitUntilSettled(tracker, image, tracker.crop);
+  return crop && getCropChange(tracker.crop, crop) < MAX_FOLLOWED_CROP_CHANGE ? crop : null;
+}
+
 /** Follows the largest face into `image`. Returns whether `tracker.landmarks` now describe one. */
 export function trackFace(tracker, image, timeMs) {
   "worklet";
-  const candidateCrops = tracker.crop
-    ? findLargerFaceCrops(tracker, image, timeMs).concat(tracker.crop)
-    : [];
-  tracker.crop =
-    fitFirstFace(tracker, image, candidateCrops) ?? acquireFace(tracker, image, timeMs);
+  tracker.crop = followFace(tracker, image, timeMs) ?? acquireFace(tracker, image, timeMs);
   return tracker.crop !== null;
 }

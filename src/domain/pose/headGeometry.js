@@ -13,8 +13,8 @@ import {
 
 // The root mean square distance of an adult's points from their centroid.
 const FACE_RADIUS_M = 0.054;
-// The model's faces are too flat: with its own z, a nod reads about 10% too small.
-const LANDMARK_Z_GAIN = 1.2;
+// The model's faces are too flat: with its own z, a nod reads too small.
+const LANDMARK_Z_GAIN = 1.15;
 const NOSE_AXIS_WEIGHT = 0.5;
 
 function getPoint(points, landmarkIndex) {

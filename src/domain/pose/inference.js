@@ -7,8 +7,8 @@ export function createModelRunner(model, inputSize, minInputValue) {
 }
 
 /**
- * Runs the model on `crop`. All three models output coordinates first and score logits second; a
- * positive logit is a score over 0.5. The next run overwrites both arrays.
+ * Runs the model on `crop`. All three models output coordinates first and scores second. The next
+ * run overwrites both arrays.
  */
 export function runModel({ model, tensor }, image, crop, gain) {
   "worklet";
@@ -16,5 +16,5 @@ export function runModel({ model, tensor }, image, crop, gain) {
   const outputs = model.runSync([tensor.values.buffer]);
   // The tensor outlives the frame, and must not keep its pixels.
   tensor.values.fill(0);
-  return { coordinates: new Float32Array(outputs[0]), logits: new Float32Array(outputs[1]) };
+  return { coordinates: new Float32Array(outputs[0]), scores: new Float32Array(outputs[1]) };
 }

@@ -6,6 +6,7 @@ import { runModel } from "./inference";
 import { getMeanVector } from "./vector";
 
 export const POSE_INPUT_SIZE = 256;
+const MIN_BODY_PROBABILITY = 0.5;
 const SHOULDER_INDICES = [11, 12];
 // x, y, z, then the logits of visibility and presence.
 const VALUES_PER_LANDMARK = 5;
@@ -30,15 +31,16 @@ function getBodyCrop(faceCrop) {
  * Returns the pixels of both shoulders, or null unless both are seen. The model also reports
  * shoulders outside the image as visible, so their coordinates are checked too.
  */
-export function decodeShoulderPixels({ coordinates, logits }, bodyCrop, image) {
+export function decodeShoulderPixels({ coordinates, scores }, bodyCrop, image) {
   "worklet";
+  if (scores[0] < MIN_BODY_PROBABILITY) return null;
   const pixels = [];
   for (const landmarkIndex of SHOULDER_INDICES) {
     const [u, v, , visibilityLogit] = coordinates.subarray(landmarkIndex * VALUES_PER_LANDMARK);
     const [x, y] = mapCropToImage(bodyCrop, u / POSE_INPUT_SIZE, v / POSE_INPUT_SIZE);
     if (visibilityLogit > 0 && isInsideImage(image, x, y)) pixels.push([x, y]);
   }
-  return logits[0] > 0 && pixels.length === SHOULDER_INDICES.length ? pixels : null;
+  return pixels.length === SHOULDER_INDICES.length ? pixels : null;
 }
 
 /** Looks for the shoulders that belong to the face in `faceCrop`. */
