@@ -1,6 +1,7 @@
 import { getMean, getSum } from "@/utils/statistics";
 
 import { addDays } from "./localDate";
+import { groupEntriesByDay } from "./painEntry";
 
 export const RANGE_DAY_COUNTS = { twoWeeks: 14, month: 30, year: 365 };
 export const RANGES = Object.keys(RANGE_DAY_COUNTS);
@@ -60,8 +61,8 @@ function getTrend(changePoints) {
 
 /** Returns each of `totals` with that day's `painEntries`, newest first. */
 function addPainEntries(totals, painEntries) {
-  const daysByDate = new Map(totals.map((total) => [total.date, { ...total, painEntries: [] }]));
-  const sortedEntries = [...painEntries].sort((first, second) => (first.at < second.at ? 1 : -1));
-  for (const entry of sortedEntries) daysByDate.get(entry.localDate)?.painEntries.push(entry);
-  return [...daysByDate.values()];
+  const entriesByDate = new Map(
+    groupEntriesByDay(painEntries).map(({ localDate, entries }) => [localDate, entries]),
+  );
+  return totals.map((total) => ({ ...total, painEntries: entriesByDate.get(total.date) ?? [] }));
 }

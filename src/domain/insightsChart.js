@@ -1,14 +1,15 @@
 import { MAX_INTENSITY } from "./painEntry";
 
-// The chart's geometry, in points and in left-to-right order. A position is a fraction of the width.
+// The chart's geometry in points, from left to right. A position is a fraction of the width.
 export const CHART_HEIGHT = 176;
 export const GRID_PERCENTS = [100, 50, 0];
-export const BASELINE_Y = 152;
 
+const BASELINE_Y = 152;
 const PLOT_HEIGHT = 140;
 const PAIN_ROW_Y = 167;
 const BAR_WIDTH_FRACTION = 0.64;
 const MIN_SLOT_WIDTH_FOR_GAPS = 4;
+const MAX_BAR_RADIUS = 5;
 const STUB_SIZE = 4;
 const PAIN_DOT_RADIUS = { min: 2.5, max: 7.5 };
 
@@ -21,19 +22,23 @@ export function getDayPosition(dayIndex, dayCount) {
   return (dayIndex + 0.5) / dayCount;
 }
 
-/** Returns `{ dayIndex, x, width, height, radius }` for each of `days` that has a check-in. */
+/** Returns a rounded rectangle for each of `days` that has a check-in. */
 export function getBars(days, chartWidth) {
   const slotWidth = chartWidth / days.length;
   const hasGaps = slotWidth >= MIN_SLOT_WIDTH_FOR_GAPS;
-  const barWidth = hasGaps ? slotWidth * BAR_WIDTH_FRACTION : slotWidth;
+  const width = hasGaps ? slotWidth * BAR_WIDTH_FRACTION : slotWidth;
+  const radius = hasGaps ? Math.min(MAX_BAR_RADIUS, width / 3) : 0;
 
   return days.flatMap(({ heldTallPercent }, dayIndex) => {
     if (heldTallPercent === null) return [];
-    // A day at or near 0% is a stub, which tells it from a blank day at any bar width.
-    const height = Math.max(STUB_SIZE, BASELINE_Y - getPercentY(heldTallPercent));
-    const width = height === STUB_SIZE ? Math.max(STUB_SIZE, barWidth) : barWidth;
-    const x = chartWidth * getDayPosition(dayIndex, days.length) - width / 2;
-    return { dayIndex, x, width, height, radius: hasGaps ? Math.min(5, width / 3) : 0 };
+    const centerX = chartWidth * getDayPosition(dayIndex, days.length);
+    const height = BASELINE_Y - getPercentY(heldTallPercent);
+    if (height < STUB_SIZE) {
+      // A day at or near 0% straddles the baseline, which tells it from a blank day at any scale.
+      const stub = { width: Math.max(STUB_SIZE, width), height: STUB_SIZE, radius: STUB_SIZE / 2 };
+      return { dayIndex, centerX, bottomY: BASELINE_Y + STUB_SIZE / 2, ...stub };
+    }
+    return { dayIndex, centerX, bottomY: BASELINE_Y, width, height, radius };
   });
 }
 

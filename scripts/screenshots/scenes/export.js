@@ -8,6 +8,7 @@ export async function captureExport(driver) {
   await captureScreen("export-pdf");
 
   await pressControl("export.formats.pdf.action");
+  await page.locator("#root").getByRole("alert").waitFor();
   await captureScreen("export-nothing");
 
   await pressControl("export.formats.csv.name", "radio");

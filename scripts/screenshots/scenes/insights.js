@@ -22,6 +22,20 @@ export async function captureFreeInsights(driver) {
   await pressControl("common.tryAgain");
   await captureScreen("insights-empty");
 
+  await runInApp(({ services }) => {
+    const at = "2027-01-05T08:30:00.000Z";
+    const entry = {
+      id: "pain",
+      at,
+      localDate: "2027-01-05",
+      area: "neck",
+      intensity: 4,
+      updatedAt: at,
+    };
+    return services.history.importRecords({ sessions: [], painEntries: [entry] });
+  });
+  await captureScreen("insights-pain-only");
+
   await loadHistory(driver, 3);
   await captureScreen("insights-first-days");
 

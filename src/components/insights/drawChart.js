@@ -1,7 +1,6 @@
 import { Skia } from "@shopify/react-native-skia";
 
 import {
-  BASELINE_Y,
   getBars,
   getDayPosition,
   getPainDots,
@@ -15,6 +14,7 @@ export function layOutChart({ days, averagePercent }, { width, isRtl }) {
     width,
     isRtl,
     dayCenters: days.map((_, dayIndex) => width * getDayPosition(dayIndex, days.length)),
+    baselineY: getPercentY(0),
     gridLineYs: GRID_PERCENTS.map(getPercentY),
     averageY: averagePercent === null ? null : getPercentY(averagePercent),
     bars: getBars(days, width),
@@ -33,10 +33,11 @@ function createPaint(color) {
 function drawBars(canvas, bars, color, growth) {
   "worklet";
   const paint = createPaint(color);
-  for (const { x, width, height, radius } of bars) {
+  for (const { centerX, bottomY, width, height, radius } of bars) {
     // Anti-aliasing would leave seams between the square bars that touch each other.
     paint.setAntiAlias(radius > 0);
-    const rect = Skia.XYWHRect(x, BASELINE_Y - height * growth, width, height * growth);
+    const grownHeight = height * growth;
+    const rect = Skia.XYWHRect(centerX - width / 2, bottomY - grownHeight, width, grownHeight);
     canvas.drawRRect(Skia.RRectXY(rect, radius, radius), paint);
   }
 }
@@ -61,7 +62,7 @@ export function drawChart(canvas, layout, { colors, growth = 1, selectedIndex = 
   if (selectedIndex !== null) {
     const x = layout.dayCenters[selectedIndex];
     const selectedBars = bars.filter((bar) => bar.dayIndex === selectedIndex);
-    canvas.drawLine(x, 0, x, BASELINE_Y, createPaint(colors.primary));
+    canvas.drawLine(x, 0, x, layout.baselineY, createPaint(colors.outline));
     drawBars(canvas, selectedBars, colors.primary, growth);
   }
 

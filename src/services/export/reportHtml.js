@@ -111,7 +111,7 @@ function renderPainRow({ localDate, at, area, intensity, note = "" }, { t, forma
 
   return html`<tr>
     <td>
-      ${formatDate(localDate, "shortWithYear")} <bdi class="secondary">${formatTime(at)}</bdi>
+      ${formatDate(localDate, "shortWithYear")} <bdi class="secondary time">${formatTime(at)}</bdi>
     </td>
     <td>${t(`pain.areas.${area}`)}</td>
     <td>

@@ -5,7 +5,8 @@ export const PAGE_MARGIN_PT = 40;
 const RULES = `
 @page { margin: ${PAGE_MARGIN_PT}pt; }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; }
-body { font: 12px/1.5 Report, system-ui, sans-serif; color: ${colors.text}; }
+body { font: 12px/1.5 Report, system-ui, sans-serif; color: ${colors.text};
+  padding: 0 2px; word-spacing: 1px; }
 h1 { font-size: 28px; line-height: 1.3; }
 h2 { margin: 22px 0 8px; font-size: 18px; break-after: avoid; }
 i { display: inline-block; }
@@ -33,7 +34,7 @@ figure { font-size: 11px; }
 .plot, .date-axis { position: relative; margin-inline-end: 42px; }
 .plot img { display: block; width: 100%; }
 .plot span { position: absolute; inset-inline-end: -42px; transform: translateY(-50%); }
-.date-axis { height: 18px; }
+.date-axis { height: 18px; margin-top: 4px; }
 .date-axis span { position: absolute; width: 80px; margin-inline-start: -40px; text-align: center; }
 .legend { display: flex; gap: 18px; margin: 10px 0 6px; color: ${colors.text}; }
 .legend i { width: 9px; height: 9px; margin-inline-end: 6px; }
@@ -45,6 +46,7 @@ table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td { padding-block: 7px; padding-inline: 0 20px; border-bottom: 1px solid ${colors.border};
   text-align: start; vertical-align: top; white-space: nowrap; }
+.time { margin-inline: 4px; }
 .intensity { display: inline-block; width: 18px; }
 .meter { display: inline-flex; width: 56px; height: 6px; border-radius: 3px;
   background: ${colors.track}; vertical-align: 1px; }
