@@ -8,5 +8,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: ["ios", "android", "web"],
-  web: { output: "single", favicon: "../assets/images/favicon.png" },
+  web: { output: "single", favicon: require.resolve("../assets/images/favicon.png") },
 };

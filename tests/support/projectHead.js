@@ -31,7 +31,11 @@ function rotateAboutY([x, y, z], angleDeg) {
 /** Returns the pipeline's points for the landmarks of a rigid head in the given pose. */
 export function projectHead({ pitchDeg = 0, yawDeg = 0, dropM = 0, cameraBelowDeg = 0 } = {}) {
   const toCameraFrame = (headPoint) => {
-    const roomPoint = addVectors(rotateAboutY(rotateAboutX(headPoint, pitchDeg), yawDeg), [0, dropM, 0]);
+    const roomPoint = addVectors(rotateAboutY(rotateAboutX(headPoint, pitchDeg), yawDeg), [
+      0,
+      dropM,
+      0,
+    ]);
     return addVectors(rotateAboutX(roomPoint, -cameraBelowDeg), [0, 0, DISTANCE_M]);
   };
   const centerDistanceM = getVectorLength(toCameraFrame([0, 0, 0]));
@@ -41,7 +45,10 @@ export function projectHead({ pitchDeg = 0, yawDeg = 0, dropM = 0, cameraBelowDe
     const [x, y, z] = toCameraFrame(headPoint);
     const relativeZ = (getVectorLength([x, y, z]) / centerDistanceM - 1) * MODEL_Z_FLATTENING;
     const centeredPixel = [x / z, y / z, relativeZ].map((value) => value * IMAGE.focalLengthPx);
-    landmarks.set(addVectors(centeredPixel, [IMAGE.width / 2, IMAGE.height / 2, 0]), LANDMARK[name] * 3);
+    landmarks.set(
+      addVectors(centeredPixel, [IMAGE.width / 2, IMAGE.height / 2, 0]),
+      LANDMARK[name] * 3,
+    );
   }
   const points = new Float64Array(landmarks.length);
   unprojectLandmarks(landmarks, IMAGE, points);
