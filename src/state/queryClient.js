@@ -8,7 +8,11 @@ export function createQueryClient(history) {
       mutations: { networkMode: "always" },
     },
   });
-  history.onChange(async () => {
+  history.onChange(async ({ isDeleted } = {}) => {
+    if (isDeleted) {
+      queryClient.resetQueries();
+      return;
+    }
     // Invalidation alone would keep a first read that is in flight, and with it the old data.
     await queryClient.cancelQueries();
     queryClient.invalidateQueries();
