@@ -33,11 +33,8 @@ export async function capturePaywall(driver) {
     await captureScreen(`paywall-${errorCode}`);
   }
 
-  await callStore("setPurchaseErrorCode", null);
-  await callStore("setSlow", true);
-  await pressControl("billing.paywall.startTrial");
-  await captureScreen("paywall-purchasing");
-  await advanceTime(30);
+  await callStore("approvePurchase");
+  await advanceTime(8);
   await captureScreen("paywall-success");
 }
 
@@ -62,7 +59,11 @@ export async function capturePlans(driver) {
   await pressControl("billing.paywall.terms", "link");
   await captureScreen("terms");
   await pressControl("common.close");
+  await callStore("setSlow", true);
   await pressControl("billing.products.annual.purchase");
+  await captureScreen("paywall-purchasing");
+  await advanceTime(30);
+  await callStore("setSlow", false);
   await pressControl("common.continue");
   await captureSection("annual");
 

@@ -29,6 +29,6 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "center",
     columnGap: SPACING.xxl,
-    marginTop: -SPACING.sm,
+    marginTop: "auto",
   },
 });

@@ -1,38 +1,55 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-import Pill from "@/components/common/Pill";
 import Typography from "@/components/common/Typography";
 import FigureIllustration from "@/components/illustrations/FigureIllustration";
-import { SPACING } from "@/constants/sizes";
+import { RADIUS, SPACING } from "@/constants/sizes";
 import { useIsLargeText } from "@/hooks/useLayoutScale";
 import { useServiceState } from "@/hooks/useServices";
+import { createThemedStyles, useColors } from "@/styles/theme";
 
-const FIGURE_SIZE = 112;
-const MIN_WINDOW_WIDTH_FOR_FIGURE = 360;
+const MAX_FIGURE_SIZE = 108;
 
-export default function OfferHero() {
+export default function OfferHero({ title, isCompact }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const styles = useStyles();
+  const colors = useColors();
+  const { height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const isEarbudSupported = useServiceState("sensor", (state) => state.isEarbudSupported);
+  const figureSize = Math.min(MAX_FIGURE_SIZE, height / 8);
 
   return (
     <View style={styles.hero}>
       <View style={styles.text}>
-        <Pill icon="sparkles" label={t("billing.name")} />
-        <Typography preset="title" role="heading">
-          {t("billing.paywall.title")}
+        <Typography preset="control" color="onHero">
+          {t("billing.name")}
+        </Typography>
+        <Typography preset={isCompact ? "heading" : "title"} color="onHero" role="heading">
+          {title}
         </Typography>
       </View>
-      {width >= MIN_WINDOW_WIDTH_FOR_FIGURE && !isLargeText && (
-        <FigureIllustration size={FIGURE_SIZE} hasEarbud={isEarbudSupported} />
+      {!isLargeText && (
+        <FigureIllustration
+          size={figureSize}
+          backgroundColor={colors.onHero}
+          hasEarbud={isEarbudSupported}
+        />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  hero: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
-  text: { flex: 1, alignItems: "flex-start", gap: SPACING.sm },
-});
+const useStyles = createThemedStyles((colors) => ({
+  hero: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    paddingStart: SPACING.xl,
+    paddingEnd: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.hero,
+  },
+  text: { flex: 1, alignItems: "flex-start", gap: SPACING.xs },
+}));

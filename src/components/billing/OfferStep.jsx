@@ -1,9 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import Banner from "@/components/common/Banner";
+import Card from "@/components/common/Card";
 import NavigationHeader from "@/components/common/NavigationHeader";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import Skeleton from "@/components/common/Skeleton";
@@ -20,9 +21,13 @@ import PricesUnavailable from "./PricesUnavailable";
 import PurchaseButton from "./PurchaseButton";
 import PurchaseTerms from "./PurchaseTerms";
 
+// Below this window height the plans precede the benefits, so that no price needs scrolling.
+const COMPACT_WINDOW_HEIGHT = 700;
+
 export default function OfferStep({ onPurchased }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { entitlement } = useServices();
   const {
     isPaid,
@@ -69,8 +74,11 @@ export default function OfferStep({ onPurchased }) {
 
   return (
     <ScreenLayout background="card" header={header} footer={footer} contentStyle={styles.content}>
-      <OfferHero />
-      <BenefitList />
+      <OfferHero
+        title={t(isPaid ? "billing.paywall.changeTitle" : "billing.paywall.title")}
+        isCompact={isCompact}
+      />
+      {!isCompact && <BenefitList />}
       {ownedId && !isPaid && <Banner tone="warning" message={t("billing.unconfirmed")} />}
       {query.isPending && <Skeleton heights={[PLAN_HEIGHT, PLAN_HEIGHT, PLAN_HEIGHT]} />}
       {query.isError && <PricesUnavailable onRetry={() => query.refetch()} />}
@@ -84,6 +92,11 @@ export default function OfferStep({ onPurchased }) {
         />
       )}
       {isLargeText && terms}
+      {isCompact && (
+        <Card isInset>
+          <BenefitList />
+        </Card>
+      )}
       <LegalLinks />
     </ScreenLayout>
   );

@@ -7,10 +7,10 @@ import { useIllustrationSize } from "@/hooks/useLayoutScale";
 import { useServiceState } from "@/hooks/useServices";
 import { createThemedStyles } from "@/styles/theme";
 
-/** The figure with a tick, where the screen has room for it. */
-export default function SuccessIllustration() {
+/** The figure with a tick, if `reservedHeight` leaves room for it in the window. */
+export default function SuccessIllustration({ reservedHeight }) {
   const styles = useStyles();
-  const size = useIllustrationSize(220, 520, { isOptional: true });
+  const size = useIllustrationSize(220, reservedHeight, { isOptional: true });
   const isEarbudSupported = useServiceState("sensor", (state) => state.isEarbudSupported);
 
   if (size === 0) return null;

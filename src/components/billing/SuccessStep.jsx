@@ -34,6 +34,7 @@ export default function SuccessStep({ feature, outcome }) {
   const { entitlement } = useServices();
   const featurePath = FEATURE_PATHS.get(feature);
   const title = t(`billing.success.${outcome}.title`);
+  const hasBenefitList = outcome === "unlocked";
 
   function openFeature() {
     if (featurePath) router.dismissTo(featurePath);
@@ -64,12 +65,12 @@ export default function SuccessStep({ feature, outcome }) {
       footer={footer}
     >
       <EnterTransition offsetY={SPACING.lg} style={styles.content}>
-        <SuccessIllustration />
+        <SuccessIllustration reservedHeight={hasBenefitList ? 520 : 420} />
         <Message title={title} body={t(`billing.success.${outcome}.body`)} />
         {outcome === "upgraded" && (
           <Banner tone="warning" message={t("billing.success.upgraded.warning")} />
         )}
-        {outcome === "unlocked" && (
+        {hasBenefitList && (
           <Card isInset>
             <BenefitList />
           </Card>
