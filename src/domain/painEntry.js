@@ -1,5 +1,7 @@
 import dayjs from "dayjs";
 
+import { groupBy } from "@/utils/collections";
+
 import { getLocalDate } from "./localDate";
 
 export const PAIN_AREAS = ["neck", "shoulders", "upperBack", "lowerBack", "other"];
@@ -41,11 +43,9 @@ export function createPainEntry({ id, at, area, intensity, note }, { previousEnt
 export function groupEntriesByDay(entries) {
   const getSortKey = ({ localDate, at }) => localDate + at;
   const sortedEntries = [...entries].sort((a, b) => (getSortKey(a) < getSortKey(b) ? 1 : -1));
-  const days = [];
-  for (const entry of sortedEntries) {
-    const { localDate } = entry;
-    if (days.at(-1)?.localDate !== localDate) days.push({ localDate, entries: [] });
-    days.at(-1).entries.push(entry);
-  }
-  return days;
+  const entriesByDate = groupBy(sortedEntries, (entry) => entry.localDate);
+  return Array.from(entriesByDate, ([localDate, dayEntries]) => ({
+    localDate,
+    entries: dayEntries,
+  }));
 }

@@ -1,0 +1,41 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import ConfirmDialog from "@/components/modals/ConfirmDialog";
+import { useFormatters } from "@/hooks/useLocale";
+import { useServices, useServiceState } from "@/hooks/useServices";
+import { joinWithDot } from "@/utils/joinText";
+
+/** Deletes `entry` after confirmation. `onClose` follows any outcome; `onDeleted` only success. */
+export default function DeleteEntryDialog({ entry, isVisible, onClose, onDeleted }) {
+  const { t } = useTranslation();
+  const { notices, painLog } = useServices();
+  const { formatRelativeDate, formatTime } = useFormatters();
+  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const deletion = useMutation({
+    mutationFn: () => painLog.removeEntry(entry),
+    onSuccess() {
+      notices.show("pain.deleted", { tone: "success" });
+      onDeleted?.();
+    },
+    onError: () => notices.show("pain.errors.deleteFailed", { tone: "error" }),
+    onSettled: onClose,
+  });
+  const description = joinWithDot(
+    t(`pain.areas.${entry.area}`),
+    formatRelativeDate(entry.localDate, today),
+    formatTime(entry.at),
+  );
+
+  return (
+    <ConfirmDialog
+      isVisible={isVisible}
+      title={t("pain.confirmDelete.title")}
+      message={t("pain.confirmDelete.body", { entry: description })}
+      confirmLabel={t("common.delete")}
+      isBusy={deletion.isPending}
+      onConfirm={() => deletion.mutate()}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import Button from "@/components/common/Button";
+import EmptyState from "@/components/common/EmptyState";
+import ErrorState from "@/components/common/ErrorState";
+import NavigationHeader from "@/components/common/NavigationHeader";
+import ScreenLayout from "@/components/common/ScreenLayout";
+import Skeleton from "@/components/common/Skeleton";
+import NotebookIllustration from "@/components/illustrations/NotebookIllustration";
+import { useIllustrationSize } from "@/hooks/useLayoutScale";
+import { useServices } from "@/hooks/useServices";
+
+import PainEntryList from "./PainEntryList";
+
+export default function PainLogScreen() {
+  const { t } = useTranslation();
+  const { painLog } = useServices();
+  const illustrationSize = useIllustrationSize(220, 400);
+  const query = useInfiniteQuery({
+    queryKey: ["painLog"],
+    queryFn: ({ pageParam }) => painLog.readPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextMonth,
+    // A cached list would read every month that was scrolled through again on the next visit.
+    gcTime: 0,
+  });
+  const days = query.data?.pages.flatMap((page) => page.days) ?? [];
+  const hasEntries = days.length > 0;
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  }
+
+  return (
+    <ScreenLayout
+      isScrollable={!hasEntries}
+      header={<NavigationHeader title={t("pain.title")} />}
+      footer={
+        <Button icon="add" label={t("pain.add")} onPress={() => router.navigate("/pain/entry")} />
+      }
+    >
+      {query.isPending && <Skeleton heights={[132, 66, 132]} />}
+      {query.isError && !hasEntries && <ErrorState onRetry={query.refetch} />}
+      {query.isSuccess && !hasEntries && (
+        <EmptyState
+          illustration={<NotebookIllustration size={illustrationSize} />}
+          title={t("pain.empty.title")}
+          body={t("pain.empty.body")}
+        />
+      )}
+      {hasEntries && (
+        <PainEntryList
+          days={days}
+          footer={<PagingStatus query={query} />}
+          onEndReached={loadNextPage}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+function PagingStatus({ query }) {
+  if (query.isFetchNextPageError) return <ErrorState onRetry={query.fetchNextPage} />;
+  if (query.isError) return <ErrorState onRetry={query.refetch} />;
+  return query.isFetchingNextPage ? <Skeleton heights={[66]} /> : null;
+}
