@@ -1,1 +1,1 @@
-export { default } from "@/components/common/ScreenLayout";
+export { default } from "@/components/about/AboutScreen";

@@ -1,0 +1,28 @@
+import { View } from "react-native";
+
+import { RADIUS, SPACING } from "@/constants/sizes";
+import { useIllustrationSize } from "@/hooks/useLayoutScale";
+import { createThemedStyles, useColors } from "@/styles/theme";
+
+import ArticleIllustration from "./ArticleIllustration";
+
+export default function ArticleCover({ articleId }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const size = useIllustrationSize(208, 420);
+
+  return (
+    <View style={styles.cover}>
+      <ArticleIllustration articleId={articleId} size={size} backgroundColor={colors.card} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cover: {
+    alignItems: "center",
+    padding: SPACING.lg,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.primaryTint,
+  },
+}));
