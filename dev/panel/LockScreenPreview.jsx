@@ -9,7 +9,7 @@ import { useFormatters } from "@/hooks/useLocale";
 
 const POSTURE_ICONS = {
   tall: "arrow-up",
-  drifting: "trending-down",
+  drifting: "arrow-down-right-box",
   paused: "pause",
   unknown: "headset",
 };

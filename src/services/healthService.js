@@ -52,6 +52,7 @@ export function createHealthService({ adapters, repositories, notices, session, 
     else handleDenial("health.notices.denied");
   }
 
+  /** Requests write permission, or opens Google Play if Health Connect must be installed first. */
   async function enableLogging() {
     if (store.getState().isRequesting) return;
     if (store.getState().isDenied) notices.dismiss();

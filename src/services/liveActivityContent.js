@@ -1,3 +1,13 @@
+const POSTURE_BY_STATUS = {
+  tall: "tall",
+  drifting: "drifting",
+  paused: "paused",
+  resuming: "paused",
+  starting: "unknown",
+  recalibrating: "unknown",
+  noReading: "unknown",
+};
+
 function getStatus(view, isSensorSilent) {
   if (view.phase === "neutralCheck") return view.hasStarted ? "resuming" : "starting";
   if (view.phase !== "running") return view.phase;
@@ -17,7 +27,7 @@ export function createLiveActivityContent({ view, isSensorSilent, nowMs, t, form
 
   return {
     current: {
-      posture: isMeasuring ? status : "paused",
+      posture: POSTURE_BY_STATUS[status],
       title: t(`liveActivity.${status}.title`),
       detail: t(`liveActivity.${status}.detail`),
       heldTallLabel: t("liveActivity.heldTall"),
