@@ -1,5 +1,10 @@
 import { createFakeHealth } from "../../dev/fakeHealth";
 import {
+  createFaultyStorage,
+  runWithFaultAtEveryWrite,
+  STORAGE_FAULTS,
+} from "../../tests/support/faultyStorage";
+import {
   advanceClock,
   beginSession,
   calibrateMode,
@@ -13,15 +18,15 @@ const createPendingPromise = () => new Promise(() => {});
 const isEnabled = ({ services }) => services.settings.store.getState().healthEnabled;
 const getNoticeKey = ({ services }) => services.notices.store.getState().notice?.messageKey;
 
-async function launchCalibratedApp() {
-  const app = await launchServices();
+async function launchCalibratedApp(adapters) {
+  const app = await launchServices(adapters);
   await calibrateMode(app, "earbud");
   app.adapters.billing.grantProduct("annual");
   return app;
 }
 
-async function launchLoggingApp() {
-  const app = await launchCalibratedApp();
+async function launchLoggingApp(adapters) {
+  const app = await launchCalibratedApp(adapters);
   await app.services.health.enableLogging();
   return app;
 }
@@ -178,6 +183,16 @@ describe("the queue", () => {
     expect(app.adapters.health.listRecords()).toEqual([]);
   });
 
+  test("is cleared by Delete all data", async () => {
+    const app = await launchWithQueuedSession();
+
+    await app.services.deletion.deleteAllData();
+    await app.services.health.enableLogging();
+    await enterForeground(app);
+
+    expect(app.adapters.health.listRecords()).toEqual([]);
+  });
+
   test("continues past an entry that fails again", async () => {
     const app = await launchWithQueuedSession();
     jest.spyOn(app.adapters.health, "writeMindful").mockRejectedValueOnce(new Error("Rejected"));
@@ -225,18 +240,20 @@ describe("duplicates", () => {
     expect(writeMindful.mock.calls[1]).toEqual(writeMindful.mock.calls[0]);
   });
 
-  test("a session that is saved again from its checkpoint has one record", async () => {
-    const app = await launchLoggingApp();
-    await beginSession(app);
-    await advanceClock(60);
-    const removeItem = jest.spyOn(app.adapters.storage, "removeItem");
-    removeItem.mockRejectedValue(new Error("I/O error"));
-    await stopSession(app);
-    removeItem.mockRestore();
+  test.each(STORAGE_FAULTS)("a %s at any storage write after Stop leaves one record", (fault) =>
+    runWithFaultAtEveryWrite(fault, async (storage, injectFault) => {
+      const app = await launchLoggingApp({ storage });
+      await beginSession(app);
+      await advanceClock(70);
+      injectFault();
+      app.services.session.stop();
+      await advanceClock(1);
 
-    const relaunchedApp = await relaunchApp(app);
+      await relaunchApp({
+        adapters: { ...app.adapters, storage: createFaultyStorage(storage.values) },
+      });
 
-    expect(getNoticeKey(relaunchedApp)).toBe("session.recovered");
-    expect(app.adapters.health.listRecords()).toHaveLength(1);
-  });
+      expect(app.adapters.health.listRecords()).toHaveLength(1);
+    }),
+  );
 });

@@ -7,6 +7,7 @@ import {
 } from "react-native-health-connect";
 
 import { createHealthConnect } from "./healthConnect";
+import { createNativeError } from "../../../tests/support/createBillingModuleMock";
 
 jest.mock("react-native-health-connect", () => ({
   ...jest.requireActual("react-native-health-connect"),
@@ -22,7 +23,6 @@ const END = new Date("2027-01-08T09:04:18Z");
 const WRITE_PERMISSION = { accessType: "write", recordType: "MindfulnessSession" };
 
 const health = createHealthConnect();
-const createNativeError = (code) => Object.assign(new Error(code), { code });
 const writeSession = () => health.writeMindful(START, END, "session-1");
 
 beforeEach(() => {
