@@ -54,8 +54,8 @@ describe("iOS", () => {
     });
   });
 
-  test("links the head-motion module", () => {
-    expect(expoModules.map(({ packageName }) => packageName)).toContain("head-motion");
+  test.each(["billing", "head-motion"])("links the %s module", (name) => {
+    expect(expoModules.map(({ packageName }) => packageName)).toContain(name);
   });
 
   test("does not link notifee", () => {
@@ -136,7 +136,7 @@ describe("Android", () => {
     expect(actions).toContainEqual({ $: { "android:name": action } });
   });
 
-  test.each(["head-motion", "health-rationale"])("links the %s module", (name) => {
+  test.each(["billing", "head-motion", "health-rationale"])("links the %s module", (name) => {
     expect(autolinking.expoModules.map(({ packageName }) => packageName)).toContain(name);
   });
 });
