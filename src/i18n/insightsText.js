@@ -3,11 +3,11 @@ import { getDayPosition } from "@/domain/insightsChart";
 
 // The Insights screen and the PDF take their wording from here.
 
-/** For each range, which days carry a label and in which date style. */
+/** For each range, the days that carry a label: few enough to fit 320 points in any language. */
 const DATE_AXES = {
   twoWeeks: { dateStyle: "weekdayInitial", hasLabel: () => true },
-  month: { dateStyle: "short", hasLabel: (date, dayIndex) => dayIndex % 7 === 4 },
-  year: { dateStyle: "monthInitial", hasLabel: (date) => date.endsWith("-15") },
+  month: { dateStyle: "short", hasLabel: (date, dayIndex) => dayIndex % 10 === 4 },
+  year: { dateStyle: "month", hasLabel: (date) => /-(01|04|07|10)-15$/.test(date) },
 };
 
 /** `dateStyle` is a style of `formatDate`. */

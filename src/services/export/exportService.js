@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
+import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
+
 import { createCsvExport } from "./csvExport";
 import { createPdfExport } from "./pdfExport";
 
@@ -20,7 +22,7 @@ export function createExportService(dependencies) {
   /** Publishes `state` and yields to the UI. Throws if the export has been cancelled. */
   async function reportState(state) {
     store.setState(state);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     if (isCancelled) throw new Error("The export was cancelled");
   }
 
