@@ -5,10 +5,11 @@ import { parseArgs } from "node:util";
 import { getMovement, getPitchOffsetDeg } from "@/domain/desk/deskMovement";
 import { measureDeskSample } from "@/domain/desk/deskOffset";
 import { ASSUMED_FIELD_OF_VIEW_DEG } from "@/domain/pose/imageView";
+import { getMean } from "@/utils/statistics";
 
 import { readColorImage, readDepthMap } from "./desk/imageViews";
 import { loadNodeModels } from "./desk/loadNodeModels";
-import { calibrateOnSamples, getMean, measureStill } from "./desk/measureStill";
+import { calibrateOnSamples, measureStill } from "./desk/measureStill";
 import { readManifest } from "./desk/readManifest";
 
 const USAGE = "Usage: npm run -s eval:desk -- DIRECTORY [--depth] [--field-of-view DEGREES]";

@@ -1,6 +1,7 @@
 import { createDeskBaseline } from "@/domain/desk/deskBaseline";
 import { summarizeDeskCapture } from "@/domain/desk/deskCapture";
 import { createFramePipeline, processFrame, SAMPLE_INTERVAL_MS } from "@/domain/pose/framePipeline";
+import { getMean } from "@/utils/statistics";
 
 const SAMPLES_PER_STILL = 5;
 
@@ -10,10 +11,6 @@ export function measureStill(models, { image, depthMap = null }) {
   return Array.from({ length: SAMPLES_PER_STILL }, (_, index) =>
     processFrame(pipeline, { image, depthMap, timeMs: index * SAMPLE_INTERVAL_MS }),
   );
-}
-
-export function getMean(values) {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** Returns the `calibration` and `baseline` of a session whose neutral position gave `samples`. */

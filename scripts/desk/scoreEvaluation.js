@@ -6,7 +6,7 @@ import { text } from "node:stream/consumers";
 
 import Papa from "papaparse";
 
-import { getMean } from "./measureStill";
+import { getMean } from "@/utils/statistics";
 
 function formatErrors(errors, unit) {
   const sizes = errors.map(Math.abs);

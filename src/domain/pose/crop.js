@@ -30,8 +30,8 @@ export function createInputTensor(size, minValue) {
 }
 
 /**
- * Returns the `[first, end)` steps for which the integer `start + step * stepSize` is at least 0 and
- * below `limit`. The halves make a `stepSize` of 0 give infinite bounds and never NaN.
+ * Returns the `[first, end)` steps for which the integer `start + step * stepSize` is at least 0
+ * and below `limit`. The halves make a `stepSize` of 0 give infinite bounds and never NaN.
  */
 function getStepRange(start, stepSize, limit) {
   "worklet";
@@ -66,7 +66,7 @@ function fillRow(tensor, row, image, { startX, startY, stepX, stepY }) {
   }
 }
 
-/** Fills `tensor` with the nearest pixels of `crop` times `gain`, and with black outside `image`. */
+/** Fills `tensor` with the nearest pixels of `crop` times `gain`, and black outside `image`. */
 export function fillInputTensor(tensor, image, crop, gain) {
   "worklet";
   const { size, minValue, values, valueByByte } = tensor;

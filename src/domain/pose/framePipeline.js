@@ -16,7 +16,7 @@ import { getVectorLength } from "./vector";
 
 export const SAMPLE_INTERVAL_MS = 200;
 // Frames arrive with jitter, so one that is this early counts as on time.
-const TIMESTAMP_TOLERANCE_MS = 25;
+const JITTER_TOLERANCE_MS = 25;
 const SHOULDER_INTERVAL_MS = 2000;
 const MIN_BRIGHTNESS = 40;
 const MIN_FACE_DISTANCE_M = 0.3;
@@ -40,7 +40,7 @@ export function createFramePipeline(models) {
 
 function hasElapsed(intervalMs, sinceMs, timeMs) {
   "worklet";
-  return timeMs - sinceMs >= intervalMs - TIMESTAMP_TOLERANCE_MS;
+  return timeMs - sinceMs >= intervalMs - JITTER_TOLERANCE_MS;
 }
 
 export function isFrameDue(pipeline, timeMs) {
@@ -78,7 +78,7 @@ function createEstimate(head, shoulderPosition) {
   return { ...head, faceDistanceM: getVectorLength(head.facePosition), shoulderPosition };
 }
 
-/** Returns the `depthPose` sample for `frame`: `{ image, depthMap, timeMs }`; `depthMap` may be null. */
+/** Returns the sample for `frame`: `{ image, depthMap, timeMs }`, whose `depthMap` may be null. */
 export function processFrame(pipeline, frame) {
   "worklet";
   const { image, depthMap, timeMs } = frame;

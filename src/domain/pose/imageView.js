@@ -3,7 +3,7 @@
 
 import { DEG_PER_RAD } from "./vector";
 
-/** Along the long side; typical of front cameras, and used where the phone reports no intrinsics. */
+/** Along the long side; used where the phone reports no intrinsics. */
 export const ASSUMED_FIELD_OF_VIEW_DEG = 65;
 
 /**
