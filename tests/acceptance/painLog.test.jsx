@@ -20,6 +20,10 @@ async function enterText(label, text) {
   await advanceTime(0);
 }
 
+function swipeEntry() {
+  fireEvent(screen.getByRole("button", { name: /^Neck/ }), "swipeableWillOpen");
+}
+
 function openLog(dates) {
   async function prepare(app) {
     for (const date of dates) await savePainEntry(app, date);
@@ -94,10 +98,19 @@ describe("the list", () => {
     expect(screen).toHavePathname("/pain");
   });
 
-  test("keeps the entry when the swipe action's confirmation is cancelled", async () => {
+  test("deletes an entry after a swipe and a confirmation", async () => {
     await openLog([WEDNESDAY]);
 
-    fireEvent.press(screen.getByText("Delete", { includeHiddenElements: true }));
+    swipeEntry();
+    await pressControl("Delete");
+
+    expect(screen.getByText("No entries yet.")).toBeOnTheScreen();
+  });
+
+  test("keeps the entry when a swipe's confirmation is cancelled", async () => {
+    await openLog([WEDNESDAY]);
+
+    swipeEntry();
     await pressControl("Cancel");
 
     expect(listEntryLabels()).toHaveLength(1);
@@ -118,6 +131,28 @@ describe("the list", () => {
 
     fireEvent(screen.getByTestId("painEntryList"), "endReached");
     await advanceTime(0);
+
+    expect(screen.getByText("1 Jun 2026")).toBeOnTheScreen();
+  });
+
+  test("shows an entry added to an earlier month after its end was reached", async () => {
+    const app = await openLog([WEDNESDAY]);
+    fireEvent(screen.getByTestId("painEntryList"), "endReached");
+
+    await applyChange(() => savePainEntry(app, new Date(2026, 5, 1, 12)));
+    await advanceTime(1);
+
+    expect(screen.getByText("1 Jun 2026")).toBeOnTheScreen();
+  });
+
+  test("offers a retry when an earlier month cannot be read", async () => {
+    const { adapters } = await openLog([new Date(2026, 5, 1, 12), WEDNESDAY]);
+    adapters.storage.setUnreadable(true);
+    fireEvent(screen.getByTestId("painEntryList"), "endReached");
+    await advanceTime(1);
+    adapters.storage.setUnreadable(false);
+
+    await pressControl("Try again");
 
     expect(screen.getByText("1 Jun 2026")).toBeOnTheScreen();
   });

@@ -19,7 +19,7 @@ async function saveEntries({ services }, entries) {
   }
 }
 
-/** Drags `row` towards its start, which uncovers the action at its end. */
+/** Drags `row` towards its start with the mouse. */
 async function swipeRow({ page, runInApp }, row) {
   const isRtl = await runInApp(({ services }) => services.locale.store.getState().isRtl);
   const { x, y, width, height } = await row.boundingBox();
@@ -43,14 +43,10 @@ export async function capturePainLog(driver) {
   await pressControl("common.close");
 
   await swipeRow(driver, page.getByRole("button", { name: ENTRIES[0].note }));
-  await captureScreen("pain-log-swiped");
-  await page
-    .getByText(await driver.translateKey("common.delete"), { exact: true })
-    .first()
-    .click();
   await captureScreen("pain-log-delete");
   await pressControl("common.delete");
   await captureScreen("pain-log-deleted");
+  await runInApp(({ services }) => services.notices.dismiss());
 
   await navigateTo("/pain/entry?id=unknown&localDate=2027-01-08");
   await captureScreen("pain-entry-missing");

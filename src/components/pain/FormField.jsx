@@ -1,11 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import Banner from "@/components/common/Banner";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 
-/** A control between its `label` and its `errorMessage`. `accessory` goes at the label's end. */
-export default function FormField({ label, accessory, errorMessage, children }) {
+/** A control under its `label`. `accessory` goes at the label's end. */
+export default function FormField({ label, accessory, children }) {
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -15,7 +14,6 @@ export default function FormField({ label, accessory, errorMessage, children }) 
         {accessory}
       </View>
       {children}
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
     </View>
   );
 }

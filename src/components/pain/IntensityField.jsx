@@ -34,7 +34,7 @@ export default function IntensityField({ control }) {
   }
 
   return (
-    <FormField label={label} errorMessage={error && t(`pain.errors.${error.message}`, SCALE)}>
+    <FormField label={label}>
       <Card isInset style={styles.card}>
         <View style={styles.stepper}>
           <RoundButton
@@ -62,9 +62,13 @@ export default function IntensityField({ control }) {
             onPress={() => applyStep(1)}
           />
         </View>
-        <Typography preset="caption" color="textSecondary" isCentered>
-          {t(level ? `pain.levels.${level}` : "pain.form.intensityHint")}
-        </Typography>
+        {error ? (
+          <Banner tone="error" message={t(`pain.errors.${error.message}`, SCALE)} />
+        ) : (
+          <Typography preset="caption" color="textSecondary" isCentered>
+            {t(level ? `pain.levels.${level}` : "pain.form.intensityHint")}
+          </Typography>
+        )}
         <View aria-hidden style={styles.meter}>
           {Array.from({ length: MAX_INTENSITY }, (_, index) => (
             <View key={index} style={[styles.segment, index < intensity && styles.filledSegment]} />

@@ -2,6 +2,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import Banner from "@/components/common/Banner";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { countCharacters, MAX_NOTE_LENGTH } from "@/domain/painEntry";
@@ -19,7 +20,6 @@ export default function NoteField({ control }) {
   return (
     <FormField
       label={t("pain.form.note")}
-      errorMessage={error && t(`pain.errors.${error.message}`, lengths)}
       accessory={
         <Typography
           preset="caption"
@@ -40,6 +40,7 @@ export default function NoteField({ control }) {
         isInvalid={Boolean(error)}
         style={styles.input}
       />
+      {error && <Banner tone="error" message={t(`pain.errors.${error.message}`, lengths)} />}
     </FormField>
   );
 }

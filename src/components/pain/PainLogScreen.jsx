@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -10,28 +9,15 @@ import ScreenLayout from "@/components/common/ScreenLayout";
 import Skeleton from "@/components/common/Skeleton";
 import NotebookIllustration from "@/components/illustrations/NotebookIllustration";
 import { useIllustrationSize } from "@/hooks/useLayoutScale";
-import { useServices } from "@/hooks/useServices";
 
 import PainEntryList from "./PainEntryList";
+import { usePainLogPages } from "./usePainLogPages";
 
 export default function PainLogScreen() {
   const { t } = useTranslation();
-  const { painLog } = useServices();
   const illustrationSize = useIllustrationSize(220, 400);
-  const query = useInfiniteQuery({
-    queryKey: ["painLog"],
-    queryFn: ({ pageParam }) => painLog.readPage(pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextMonth,
-    // A cached list would read every month that was scrolled through again on the next visit.
-    gcTime: 0,
-  });
-  const days = query.data?.pages.flatMap((page) => page.days) ?? [];
+  const { query, days, markEndReached } = usePainLogPages();
   const hasEntries = days.length > 0;
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-  }
 
   return (
     <ScreenLayout
@@ -54,7 +40,7 @@ export default function PainLogScreen() {
         <PainEntryList
           days={days}
           footer={<PagingStatus query={query} />}
-          onEndReached={loadNextPage}
+          onEndReached={markEndReached}
         />
       )}
     </ScreenLayout>

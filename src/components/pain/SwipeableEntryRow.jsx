@@ -1,10 +1,9 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { I18nManager } from "react-native";
+import { I18nManager, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import Icon from "@/components/common/Icon";
-import Touchable from "@/components/common/Touchable";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { useDirectionStyle, useIsRtl } from "@/hooks/useLocale";
@@ -12,34 +11,33 @@ import { createThemedStyles } from "@/styles/theme";
 
 import PainEntryRow from "./PainEntryRow";
 
-/** An entry's row with Delete behind its end. A screen reader offers Delete as the row's action. */
+/** An entry's row that calls `onDelete` on a swipe to its start, or on a screen reader's action. */
 export default function SwipeableEntryRow({ entry, onDelete }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRtl = useIsRtl();
   const directionStyle = useDirectionStyle();
+  const swipeableRef = useRef(null);
   // The row moves with the finger, so the end of a swipe could otherwise count as a press.
   const [isSwiped, setIsSwiped] = useState(false);
 
-  const renderDeleteAction = (_progress, _translation, swipeable) => (
-    <Touchable
-      aria-hidden
-      tabIndex={-1}
-      style={styles.action}
-      onPress={() => {
-        swipeable.close();
-        onDelete();
-      }}
-    >
+  function completeSwipe() {
+    swipeableRef.current.close();
+    onDelete();
+  }
+
+  const renderDeleteAction = () => (
+    <View aria-hidden style={styles.action}>
       <Icon name="trash-outline" color="onPrimary" />
       <Typography preset="captionStrong" color="onPrimary">
         {t("common.delete")}
       </Typography>
-    </Touchable>
+    </View>
   );
 
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootLeft={false}
       overshootRight={false}
       renderLeftActions={isRtl ? renderDeleteAction : undefined}
@@ -48,6 +46,7 @@ export default function SwipeableEntryRow({ entry, onDelete }) {
       containerStyle={{ direction: I18nManager.isRTL ? "rtl" : "ltr" }}
       childrenContainerStyle={[styles.row, directionStyle]}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillOpen={completeSwipe}
       onSwipeableClose={() => setIsSwiped(false)}
     >
       <PainEntryRow
