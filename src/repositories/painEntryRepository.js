@@ -108,9 +108,9 @@ export function createPainEntryRepository({ recordStore, events, lockHistory, sy
     /** `entry.updatedAt` is the current time. For an edit, `previousEntry` is what was edited. */
     save: (entry, previousEntry = entry) => replaceVersion(previousEntry, entry),
 
-    /** Replaces `entry` with a tombstone. `entry.updatedAt` is the current time. */
-    remove: (entry) =>
-      replaceVersion(entry, { id: entry.id, updatedAt: entry.updatedAt, isDeleted: true }),
+    /** Replaces `entry` with a tombstone. */
+    remove: (entry, now = new Date().toISOString()) =>
+      replaceVersion(entry, { id: entry.id, updatedAt: now, isDeleted: true }),
 
     /** Stores new `entries`. One that has since been edited or deleted is not replaced. */
     async saveMany(entries) {

@@ -56,7 +56,7 @@ test("deletes an entry that was moved after the caller read it", async () => {
 });
 
 test("keeps no content of a deleted entry", async () => {
-  await painEntries.remove({ ...PAIN_ENTRY, updatedAt: "2027-01-09T10:00:00.000Z" });
+  await painEntries.remove(PAIN_ENTRY, "2027-01-09T10:00:00.000Z");
 
   expect(JSON.parse(storedValues.get("painEntries/2027-01"))).toEqual({
     id: "pain-1",

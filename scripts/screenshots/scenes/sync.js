@@ -68,6 +68,9 @@ export async function captureDirectorySync(driver) {
 export async function captureDeletion(driver) {
   const { captureScreen, pressControl, runInApp } = driver;
   const { captureSyncRows, setErrorCode } = await openSyncSettings(driver);
+  await pressControl("deleteAll.action");
+  await captureScreen("delete-all");
+  await pressControl("common.close");
   await runInApp(({ services }) => services.sync.turnOn());
   await pressControl("sync.title", "switch");
   await captureSyncRows("sync-offWithCopy");
@@ -76,13 +79,13 @@ export async function captureDeletion(driver) {
   await pressControl("common.cancel");
 
   await pressControl("deleteAll.action");
-  await captureScreen("delete-all");
-  await pressControl("deleteAll.confirm");
   await captureScreen("delete-all-cloud");
   await setErrorCode("offline");
-  await pressControl("deleteAll.cloud.delete");
+  await pressControl("deleteAll.cloud.delete", "radio");
+  await pressControl("deleteAll.confirm");
   await captureScreen("delete-all-failed");
-  await pressControl("deleteAll.cloud.keep");
+  await pressControl("deleteAll.cloud.keep", "radio");
+  await pressControl("deleteAll.confirm");
   await captureScreen("delete-all-done");
 }
 

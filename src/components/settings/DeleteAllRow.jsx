@@ -5,7 +5,9 @@ import { useTranslation } from "react-i18next";
 import Banner from "@/components/common/Banner";
 import Button from "@/components/common/Button";
 import ListRow from "@/components/common/ListRow";
-import ConfirmDialog from "@/components/modals/ConfirmDialog";
+import Typography from "@/components/common/Typography";
+import BottomSheet from "@/components/modals/BottomSheet";
+import CloudCopyQuestion from "@/components/sync/CloudCopyQuestion";
 import SyncErrorBanner from "@/components/sync/SyncErrorBanner";
 import { useServices, useServiceState } from "@/hooks/useServices";
 
@@ -14,7 +16,7 @@ export default function DeleteAllRow() {
   const { deletion, sync } = useServices();
   const hasCloudCopy = useServiceState("sync", (state) => state.hasCloudCopy);
   const [isOpen, setIsOpen] = useState(false);
-  const [isCloudQuestion, setIsCloudQuestion] = useState(false);
+  const [includesCloudCopy, setIncludesCloudCopy] = useState(false);
   const localDeletion = useMutation({ mutationFn: deletion.deleteAllData });
   // The cloud copy goes first, because the local deletion forgets where it is.
   const cloudDeletion = useMutation({
@@ -23,31 +25,22 @@ export default function DeleteAllRow() {
   });
   const isPending = cloudDeletion.isPending || localDeletion.isPending;
 
-  function openDialog() {
+  function openSheet() {
     localDeletion.reset();
     cloudDeletion.reset();
-    setIsCloudQuestion(false);
+    setIncludesCloudCopy(false);
     setIsOpen(true);
   }
 
-  function closeDialog() {
+  function closeSheet() {
     if (!isPending) setIsOpen(false);
   }
 
-  // Both questions share one dialog, since iOS cannot present a modal while another closes.
-  const questionProps = isCloudQuestion
-    ? {
-        title: t("deleteAll.cloud.title"),
-        message: t("deleteAll.cloud.message"),
-        confirmLabel: t("deleteAll.cloud.delete"),
-        onConfirm: () => cloudDeletion.mutate(),
-      }
-    : {
-        title: t("deleteAll.title"),
-        message: t("deleteAll.message"),
-        confirmLabel: t("deleteAll.confirm"),
-        onConfirm: () => (hasCloudCopy ? setIsCloudQuestion(true) : localDeletion.mutate()),
-      };
+  function answerCloudQuestion(isIncluded) {
+    if (isPending) return;
+    cloudDeletion.reset();
+    setIncludesCloudCopy(isIncluded);
+  }
 
   return (
     <>
@@ -56,25 +49,23 @@ export default function DeleteAllRow() {
         tone="error"
         title={t("deleteAll.action")}
         subtitle={t("deleteAll.summary")}
-        onPress={openDialog}
+        onPress={openSheet}
       />
-      <ConfirmDialog
-        isVisible={isOpen}
-        isBusy={isPending}
-        onCancel={closeDialog}
-        {...questionProps}
-      >
+      <BottomSheet isVisible={isOpen} title={t("deleteAll.title")} onClose={closeSheet}>
+        <Typography color="textSecondary">{t("deleteAll.message")}</Typography>
+        {hasCloudCopy && (
+          <CloudCopyQuestion isIncluded={includesCloudCopy} onChange={answerCloudQuestion} />
+        )}
         <SyncErrorBanner error={cloudDeletion.error} />
         {localDeletion.isError && <Banner tone="error" message={t("deleteAll.failed")} />}
-        {isCloudQuestion && (
-          <Button
-            variant="secondary"
-            label={t("deleteAll.cloud.keep")}
-            isDisabled={isPending}
-            onPress={() => localDeletion.mutate()}
-          />
-        )}
-      </ConfirmDialog>
+        <Button
+          variant="destructive"
+          label={t("deleteAll.confirm")}
+          isBusy={isPending}
+          onPress={() => (includesCloudCopy ? cloudDeletion : localDeletion).mutate()}
+        />
+        <Button variant="neutral" label={t("common.cancel")} onPress={closeSheet} />
+      </BottomSheet>
     </>
   );
 }

@@ -107,7 +107,7 @@ const ACTIONS = {
   async deleteEntry({ device, model, random, now }) {
     const entry = await pickEntry(device, random);
     if (!entry) return;
-    await device.painEntries.remove({ ...entry, updatedAt: now });
+    await device.painEntries.remove(entry, now);
     await recordVersion(model, device, entry.id, null);
   },
   async addSession({ device, model }) {
