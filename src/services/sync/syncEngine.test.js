@@ -67,6 +67,19 @@ describe("upload", () => {
     },
   );
 
+  test("includes an edit that was made while its month was being pushed", async () => {
+    const { push } = first.cloudSync;
+    jest.spyOn(first.cloudSync, "push").mockImplementationOnce(async (texts, connection) => {
+      await first.painEntries.save({ ...PAIN_ENTRY, note: "Edited note" });
+      return push(texts, connection);
+    });
+
+    await first.painEntries.save(PAIN_ENTRY);
+    await advanceClock(5);
+
+    expect(first.cloudSync.listTexts()).toEqual([expect.stringContaining("Edited note")]);
+  });
+
   test("leaves out a change that has not reached local storage", async () => {
     const device = await launchSyncedDevice(first.cloud, { storage: createFakeStorage() });
     device.storage.setFull(true);
