@@ -1,8 +1,7 @@
+import dayjs from "dayjs";
 import fc from "fast-check";
 
-import { SyncError } from "@/domain/sync/syncError";
-
-import { createFakeCloud, createFakeCloudSync } from "../../../dev/fakeCloudSync";
+import { createFakeCloud } from "../../../dev/fakeCloudSync";
 import { createSeededRandom } from "../../../dev/seededRandom";
 import {
   advanceClock,
@@ -18,50 +17,12 @@ import {
   restartDevice,
   syncDevices,
 } from "../../../tests/support/syncDevices";
+import { createUnreliableCloudSync } from "../../../tests/support/unreliableCloudSync";
 
 installFakeClock();
 
 const DATES = ["2026-11-30", "2026-12-15", "2027-01-08"];
 const SESSION_RECORDS = generateHeavyHistory(8).sessions;
-
-/** Until `repair()`, loses acknowledgements, and duplicates and reorders deliveries. */
-function createUnreliableCloudSync(cloud, random) {
-  const cloudSync = createFakeCloudSync({ cloud });
-  let faultProbability = 0.3;
-  const isFaulty = () => random.getFraction() < faultProbability;
-
-  const loseAcknowledgement = (method) => async (argument, connection) => {
-    const result = await method(argument, connection);
-    if (isFaulty()) throw new SyncError("offline", "The acknowledgement was lost");
-    return result;
-  };
-
-  // The cursor lists the delivered ids, so that a batch can arrive long after a later one.
-  const deliveredBatches = [];
-  async function pull(since, connection) {
-    await cloudSync.pull(null, connection);
-    const deliveredIds = JSON.parse(since ?? "[]");
-    const batches = [...cloud.textsById]
-      .filter(([id]) => !deliveredIds.includes(id) && !isFaulty())
-      .map(([id, text]) => ({ id, text }));
-    const cursor = JSON.stringify([...deliveredIds, ...batches.map(({ id }) => id)]);
-    deliveredBatches.push(...batches);
-    if (deliveredBatches.length > 0 && isFaulty()) batches.push(random.pickItem(deliveredBatches));
-    return { batches: isFaulty() ? batches.reverse() : batches, cursor, hasMore: false };
-  }
-
-  return {
-    ...cloudSync,
-    pull,
-    push: loseAcknowledgement(cloudSync.push),
-    deleteBatches: loseAcknowledgement(cloudSync.deleteBatches),
-    repair() {
-      faultProbability = 0;
-      cloudSync.setDelay(0);
-      cloudSync.setErrorCode(null);
-    },
-  };
-}
 
 /** Adds to `model` the version of entry `id` that `device` has just stored. */
 async function recordVersion(model, device, id, entry) {
@@ -163,21 +124,27 @@ async function runScenario({ seed, clockSkewsMs, steps }) {
       cloudSync: createUnreliableCloudSync(cloud, random),
       system: { createId: () => deviceId },
     };
-    adapters.cloudSync.setDelay(0);
     devices.push(await launchSyncedDevice(cloud, adapters));
-    adapters.cloudSync.setDelay(100);
   }
+  // An entry that every device has from the start makes conflicts frequent.
+  await devices[0].painEntries.save(PAIN_ENTRY);
+  await recordVersion(model, devices[0], PAIN_ENTRY.id, PAIN_ENTRY);
+  await syncDevices(...devices);
+  for (const device of devices) device.cloudSync.setFaultsEnabled(true);
 
   for (const [index, { deviceIndex, actionName, delayMs }] of steps.entries()) {
     const device = devices[deviceIndex];
-    const now = new Date(Date.now() + clockSkewsMs[deviceIndex]).toISOString();
+    // Whole minutes make ties frequent.
+    const now = dayjs(Date.now() + clockSkewsMs[deviceIndex])
+      .startOf("minute")
+      .toISOString();
     const stepName = `step-${String(index).padStart(2, "0")}`;
     devices[deviceIndex] =
       (await ACTIONS[actionName]({ device, model, random, now, stepName })) ?? device;
     await advanceClock(delayMs / 1000);
   }
 
-  for (const device of devices) device.cloudSync.repair();
+  for (const device of devices) device.cloudSync.setFaultsEnabled(false);
   await advanceClock(1);
   for (const { settings, sync } of devices) {
     if (!settings.store.getState().syncEnabled) await sync.turnOn();
