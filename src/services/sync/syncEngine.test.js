@@ -138,6 +138,19 @@ describe("download", () => {
     expect(await listAllRecords(second.painEntries)).toEqual([MOVED_PAIN_ENTRY]);
   });
 
+  test("removes deleted content that another phone uploads late", async () => {
+    await first.painEntries.save(PAIN_ENTRY);
+    await syncDevices(first);
+    const [staleText] = first.cloudSync.listTexts();
+    await first.painEntries.remove(PAIN_ENTRY);
+    await syncDevices(first);
+
+    first.cloudSync.addBatch(staleText);
+    await syncDevices(first);
+
+    expect(first.cloudSync.listTexts()).toEqual([expect.stringContaining('"isDeleted":true')]);
+  });
+
   test("stores another phone's calibration as inactive", async () => {
     const { at } = PAIN_ENTRY;
     const fields = {
