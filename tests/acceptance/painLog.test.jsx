@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { fireEvent, screen } from "expo-router/testing-library";
+import { View } from "react-native";
 
 import { advanceTime, applyChange, pressControl, renderCalibratedApp } from "../support/renderApp";
 import { savePainEntry } from "../support/savePainEntry";
@@ -236,6 +237,21 @@ describe("the form", () => {
 
     expect(screen.getByText("Yesterday")).toBeOnTheScreen();
     expect(listEntryLabels()).toEqual(["Neck, 4 out of 10, 18:15"]);
+  });
+
+  test("takes the time from a picker that is a view", async () => {
+    const InlinePicker = (props) => <View testID="picker" {...props} />;
+    await renderCalibratedApp({
+      initialUrl: "/pain/entry",
+      adapters: { dateTimePicker: { InlinePicker } },
+    });
+
+    await pressControl(/^Date and time/);
+    fireEvent(screen.getByTestId("picker"), "change", WEDNESDAY);
+    await advanceTime(0);
+    await pressControl("Done");
+
+    expect(screen.getByText("Wednesday · 14:30")).toBeOnTheScreen();
   });
 
   test("refuses a time in the future", async () => {

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import Callout from "@/components/common/Callout";
 import ListRow from "@/components/common/ListRow";
 import NavigationHeader from "@/components/common/NavigationHeader";
 import RowGroup from "@/components/common/RowGroup";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import SectionTitle from "@/components/common/SectionTitle";
-import Callout from "@/components/learn/Callout";
 import { LICENSED_WORKS } from "@/constants/licenses";
 
 import AppIdentity from "./AppIdentity";

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import Typography from "@/components/common/Typography";
-import VerbatimBlock from "@/components/learn/VerbatimBlock";
+import VerbatimBlock from "@/components/common/VerbatimBlock";
 import SheetRow from "@/components/settings/SheetRow";
 import { SPACING } from "@/constants/sizes";
 import { joinWithDot } from "@/utils/joinText";

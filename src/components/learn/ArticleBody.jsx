@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import Callout from "@/components/common/Callout";
 import { SPACING } from "@/constants/sizes";
 
 import ArticleSection from "./ArticleSection";
-import Callout from "./Callout";
 import EmergencySigns from "./EmergencySigns";
 
 export default function ArticleBody({ article }) {

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import Callout from "@/components/common/Callout";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
-
-import Callout from "./Callout";
 
 export default function EmergencySigns({ messageKey }) {
   const { t } = useTranslation();

@@ -5,11 +5,10 @@ import Icon from "@/components/common/Icon";
 import RowGroup from "@/components/common/RowGroup";
 import Touchable from "@/components/common/Touchable";
 import Typography from "@/components/common/Typography";
+import VerbatimBlock from "@/components/common/VerbatimBlock";
 import { SPACING } from "@/constants/sizes";
 import { useServices } from "@/hooks/useServices";
 import { joinLabel } from "@/utils/joinText";
-
-import VerbatimBlock from "./VerbatimBlock";
 
 export default function SourceList({ sources }) {
   const { t } = useTranslation();

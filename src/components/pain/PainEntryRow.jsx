@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import Icon from "@/components/common/Icon";
-import Touchable from "@/components/common/Touchable";
+import ThumbnailRow from "@/components/common/ThumbnailRow";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { getIntensityLevel, MAX_INTENSITY } from "@/domain/painEntry";
@@ -22,31 +21,21 @@ export default function PainEntryRow({ entry, ...touchableProps }) {
   const intensityLabel = t("pain.intensityValue", { intensity, max: MAX_INTENSITY });
 
   return (
-    <Touchable
+    <ThumbnailRow
+      thumbnail={<IntensityRing intensity={intensity} />}
+      title={area}
+      subtitle={joinWithDot(t(`pain.levels.${getIntensityLevel(intensity)}`), time)}
       aria-label={joinLabel(area, intensityLabel, time, note)}
-      style={styles.row}
       onPress={() => router.navigate({ pathname: "/pain/entry", params: { id, localDate } })}
       {...touchableProps}
     >
-      <IntensityRing intensity={intensity} />
-      <View style={styles.text}>
-        <Typography preset="label">{area}</Typography>
-        <Typography preset="caption" color="textSecondary">
-          {joinWithDot(t(`pain.levels.${getIntensityLevel(intensity)}`), time)}
+      {Boolean(note) && (
+        <Typography preset="caption" numberOfLines={2} testID="verbatim" style={styles.note}>
+          {note}
         </Typography>
-        {Boolean(note) && (
-          <Typography preset="caption" numberOfLines={2} testID="verbatim" style={styles.note}>
-            {note}
-          </Typography>
-        )}
-      </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
-    </Touchable>
+      )}
+    </ThumbnailRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.md },
-  text: { flex: 1, alignItems: "flex-start" },
-  note: { marginTop: SPACING.xs },
-});
+const styles = StyleSheet.create({ note: { marginTop: SPACING.xs } });

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import Icon from "@/components/common/Icon";
-import { TONES } from "@/components/common/tones";
-import Typography from "@/components/common/Typography";
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { useColors } from "@/styles/theme";
+
+import Icon from "./Icon";
+import { TONES } from "./tones";
+import Typography from "./Typography";
 
 /** A tinted box that sets `text`, and any `children` after it, apart under a heading. */
 export default function Callout({ icon, tone = "info", title, text, children }) {
