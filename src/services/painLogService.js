@@ -19,7 +19,7 @@ export function createPainLogService({ repositories: { painEntries } }) {
   return {
     readPage,
     findEntry: ({ id, localDate }) => painEntries.find({ id, localDate }),
-    removeEntry: (entry) => painEntries.remove({ ...entry, updatedAt: new Date().toISOString() }),
+    removeEntry: (entry) => painEntries.remove(entry),
 
     async findLastEntryDate() {
       const { days } = await readPage();
