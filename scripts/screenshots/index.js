@@ -9,8 +9,10 @@ import { getLaunchOptions } from "../preview/chromium";
 import { openPreview } from "../preview/previewDriver";
 import { servePreview } from "../preview/servePreview";
 
-const USAGE = `Usage: npm run screenshots -- OUTPUT_DIRECTORY [--set NAME]... [--scene NAME]... [--url URL]
---scene names a file in scripts/screenshots/scenes; --url uses a running "npm run dev".`;
+const USAGE = `Usage: npm run screenshots -- OUTPUT_DIRECTORY [--set NAME]... [--scene NAME]...
+  --scene NAME  a file in scripts/screenshots/scenes
+  --locale TAG  replaces the language of the sets
+  --url URL     uses a running "npm run dev"`;
 
 const PHONE = { width: 390, height: 844 };
 const SETS = {
@@ -29,9 +31,10 @@ function reportDefect(location, message) {
 }
 
 /** Runs `scene(driver)` on a fresh install. The driver gains `captureScreen(name)`. */
-async function runScene(scene, { browser, url, setName, outputDirectory }) {
+async function runScene(scene, { browser, url, setName, locale, outputDirectory }) {
   const page = await browser.newPage({
     ...SETS[setName],
+    locale,
     deviceScaleFactor: 2,
     reducedMotion: "reduce",
   });
@@ -44,7 +47,7 @@ async function runScene(scene, { browser, url, setName, outputDirectory }) {
   async function captureScreen(name) {
     await page.waitForTimeout(400);
     await page.screenshot({ path: path.join(outputDirectory, setName, `${name}.png`) });
-    const defects = await page.evaluate(findLayoutDefects, setName === "ar");
+    const defects = await page.evaluate(findLayoutDefects, locale.startsWith("ar"));
     defects.forEach((defect) => reportDefect(`${setName}/${name}`, defect));
   }
 
@@ -58,6 +61,7 @@ async function captureScreenshots() {
     options: {
       set: { type: "string", multiple: true, default: Object.keys(SETS) },
       scene: { type: "string", multiple: true, default: SCENE_NAMES },
+      locale: { type: "string" },
       url: { type: "string" },
     },
   });
@@ -71,12 +75,14 @@ async function captureScreenshots() {
     Object.values(require(path.join(SCENE_DIRECTORY, name))),
   );
   const server = values.url ? null : await servePreview();
+  const url = values.url ?? server.url;
   const browser = await chromium.launch(getLaunchOptions());
   try {
     for (const setName of values.set) {
       mkdirSync(path.join(outputDirectory, setName), { recursive: true });
+      const locale = values.locale ?? SETS[setName].locale;
       for (const scene of scenes) {
-        await runScene(scene, { browser, url: values.url ?? server.url, setName, outputDirectory });
+        await runScene(scene, { browser, url, setName, locale, outputDirectory });
       }
     }
   } finally {

@@ -6,14 +6,11 @@ const ARABIC_CHARACTERS = {
 
 const DATE_STYLES = {
   full: { weekday: "long", day: "numeric", month: "long" },
-  fullWithYear: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
   short: { day: "numeric", month: "short" },
   shortWithYear: { day: "numeric", month: "short", year: "numeric" },
   weekday: { weekday: "long" },
   weekdayInitial: { weekday: "narrow" },
   month: { month: "short" },
-  monthInitial: { month: "narrow" },
-  monthWithYear: { month: "long", year: "numeric" },
 };
 
 const DAY_MS = 86_400_000;
@@ -84,6 +81,8 @@ export function createFormatters({ language, formatTag, uses24HourClock }, t) {
     /** `percent` is from 0 to 100. */
     formatPercent: (percent) => localizeDigits(percentFormat.format(Math.round(percent) / 100)),
     formatDegrees: (degrees) => `${formatNumber(degrees)}°`,
+    /** "9:05 · 32 min". Arabic gets a comma, because its zero looks like the dot. */
+    joinDetails: (...details) => details.join(language === "ar" ? "، " : " · "),
     formatTime: (instant) => localizeDigits(timeFormat.format(new Date(instant))),
   };
 }

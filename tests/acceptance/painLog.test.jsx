@@ -5,11 +5,6 @@ import { View } from "react-native";
 import { advanceTime, applyChange, pressControl, renderCalibratedApp } from "../support/renderApp";
 import { savePainEntry } from "../support/savePainEntry";
 
-// Metro bundles this source. Jest would take the CommonJS build, whose callbacks are not worklets.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
-);
-
 const INTENSITY = "How strong, from 0 to 10?";
 const WEDNESDAY = new Date(2027, 0, 6, 14, 30);
 

@@ -11,11 +11,6 @@ import {
   renderScreens,
 } from "../support/renderApp";
 
-// Metro bundles this source. Jest would take the CommonJS build, whose callbacks are not worklets.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
-);
-
 const ONBOARDING_TITLE = "Your upright, not a textbook’s";
 
 const getSyncSwitch = () => screen.getByRole("switch", { name: /^Cloud sync/ });

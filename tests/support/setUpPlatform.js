@@ -1,3 +1,8 @@
+// Metro bundles this source. Jest would take the CommonJS build, whose callbacks are not worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

@@ -5,14 +5,15 @@ import Typography from "@/components/common/Typography";
 import VerbatimBlock from "@/components/common/VerbatimBlock";
 import SheetRow from "@/components/settings/SheetRow";
 import { SPACING } from "@/constants/sizes";
-import { joinWithDot } from "@/utils/joinText";
+import { useFormatters } from "@/hooks/useLocale";
 
 /** One of LICENSED_WORKS, as a row that opens its copyright lines and its licence in full. */
 export default function LicenseRow({ work: { id, name, license, copyrights } }) {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
 
   return (
-    <SheetRow title={name} subtitle={joinWithDot(t(`about.works.${id}`), license.name)}>
+    <SheetRow title={name} subtitle={joinDetails(t(`about.works.${id}`), license.name)}>
       <VerbatimBlock style={styles.text}>
         <Typography preset="captionStrong">{copyrights.join("\n")}</Typography>
         {license.paragraphs.map((paragraph) => (

@@ -7,7 +7,7 @@ import Typography from "@/components/common/Typography";
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { useIsLargeText } from "@/hooks/useLayoutScale";
 import { createThemedStyles } from "@/styles/theme";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 export const PLAN_HEIGHT = 72;
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/sizes";
 import { useIsLargeText } from "@/hooks/useLayoutScale";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 import Icon from "./Icon";
 import IconChip from "./IconChip";

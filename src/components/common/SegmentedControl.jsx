@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { createThemedStyles } from "@/styles/theme";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 import Icon from "./Icon";
 import Touchable from "./Touchable";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { SPACING } from "@/constants/sizes";
 import { useIsLargeText } from "@/hooks/useLayoutScale";
 import { createThemedStyles } from "@/styles/theme";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 import Card from "./Card";
 import Typography from "./Typography";

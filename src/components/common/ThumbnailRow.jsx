@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/sizes";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 import Icon from "./Icon";
 import Touchable from "./Touchable";

@@ -7,7 +7,6 @@ import { getDayPosition, getPercentY, GRID_PERCENTS } from "@/domain/insightsCha
 import { useFormatters } from "@/hooks/useLocale";
 import { listDateLabels } from "@/i18n/insightsText";
 import { createThemedStyles } from "@/styles/theme";
-import { joinWithDot } from "@/utils/joinText";
 
 import ChartPlot from "./ChartPlot";
 
@@ -35,7 +34,7 @@ export default function Chart({ summary, selectedIndex, onSelect }) {
 function Callout({ day: { date, heldTallPercent }, position }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate, formatPercent } = useFormatters();
+  const { formatDate, formatPercent, joinDetails } = useFormatters();
   const value =
     heldTallPercent === null ? t("insights.day.noCheckIn") : formatPercent(heldTallPercent);
 
@@ -45,7 +44,7 @@ function Callout({ day: { date, heldTallPercent }, position }) {
       <View style={{ flex: position }} />
       <View style={styles.callout}>
         <Typography preset="axis" color="onPrimary">
-          {joinWithDot(formatDate(date, "short"), value)}
+          {joinDetails(formatDate(date, "short"), value)}
         </Typography>
       </View>
       <View style={{ flex: 1 - position }} />

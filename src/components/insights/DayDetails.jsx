@@ -8,7 +8,6 @@ import PainEntryRow from "@/components/pain/PainEntryRow";
 import SessionRow from "@/components/summary/SessionRow";
 import { SPACING } from "@/constants/sizes";
 import { useFormatters } from "@/hooks/useLocale";
-import { joinWithDot } from "@/utils/joinText";
 
 import { useDayDescription } from "./useDayDescription";
 
@@ -52,11 +51,11 @@ export default function DayDetails({ days, selectedIndex, onSelect }) {
 
 function DayFigures({ day }) {
   const { t } = useTranslation();
-  const { formatDate, formatPercent } = useFormatters();
+  const { formatDate, formatPercent, joinDetails } = useFormatters();
   const figures =
     day.heldTallPercent === null
       ? t("insights.day.noCheckIn")
-      : joinWithDot(
+      : joinDetails(
           t("insights.day.heldTall", { percent: formatPercent(day.heldTallPercent) }),
           t("units.drifts", { count: day.driftCount }),
         );

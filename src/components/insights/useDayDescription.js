@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "@/hooks/useLocale";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 /** Returns a function that puts one day of the chart into words for the screen reader. */
 export function useDayDescription() {

@@ -9,7 +9,7 @@ import ScreenLayout from "@/components/common/ScreenLayout";
 import Typography from "@/components/common/Typography";
 import { ARTICLES, READING_TIME_MIN } from "@/constants/articles";
 import { SPACING } from "@/constants/sizes";
-import { joinWithDot } from "@/utils/joinText";
+import { useFormatters } from "@/hooks/useLocale";
 
 import ArticleBody from "./ArticleBody";
 import ArticleCover from "./ArticleCover";
@@ -19,6 +19,7 @@ import SourceList from "./SourceList";
 
 export default function ArticleScreen() {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const { id } = useLocalSearchParams();
   const article = ARTICLES.find((candidate) => candidate.id === id);
 
@@ -40,7 +41,7 @@ export default function ArticleScreen() {
       header={
         <NavigationHeader>
           <Typography preset="caption" color="textSecondary">
-            {joinWithDot(
+            {joinDetails(
               t("learn.position", { order: article.order, total: ARTICLES.length }),
               t("learn.readingTime", { minutes: READING_TIME_MIN }),
             )}

@@ -8,7 +8,7 @@ import { READING_TIME_MIN } from "@/constants/articles";
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { useIsLargeText } from "@/hooks/useLayoutScale";
 import { createThemedStyles, useColors } from "@/styles/theme";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 import ArticleIllustration from "./ArticleIllustration";
 

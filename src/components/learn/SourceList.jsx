@@ -8,7 +8,7 @@ import Typography from "@/components/common/Typography";
 import VerbatimBlock from "@/components/common/VerbatimBlock";
 import { SPACING } from "@/constants/sizes";
 import { useServices } from "@/hooks/useServices";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 export default function SourceList({ sources }) {
   const { t } = useTranslation();

@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next";
 import ConfirmDialog from "@/components/modals/ConfirmDialog";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServices, useServiceState } from "@/hooks/useServices";
-import { joinWithDot } from "@/utils/joinText";
 
 /** Deletes `entry` after confirmation. `onClose` follows any outcome; `onDeleted` only success. */
 export default function DeleteEntryDialog({ entry, isVisible, onClose, onDeleted }) {
   const { t } = useTranslation();
   const { notices, painLog } = useServices();
-  const { formatRelativeDate, formatTime } = useFormatters();
+  const { formatRelativeDate, formatTime, joinDetails } = useFormatters();
   const today = useServiceState("calendar", (calendar) => calendar.today);
   const deletion = useMutation({
     mutationFn: () => painLog.removeEntry(entry),
@@ -21,7 +20,7 @@ export default function DeleteEntryDialog({ entry, isVisible, onClose, onDeleted
     onError: () => notices.show("pain.errors.deleteFailed", { tone: "error" }),
     onSettled: onClose,
   });
-  const description = joinWithDot(
+  const description = joinDetails(
     t(`pain.areas.${entry.area}`),
     formatRelativeDate(entry.localDate, today),
     formatTime(entry.at),

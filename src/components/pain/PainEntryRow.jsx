@@ -7,14 +7,14 @@ import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { getIntensityLevel, MAX_INTENSITY } from "@/domain/painEntry";
 import { useFormatters } from "@/hooks/useLocale";
-import { joinLabel, joinWithDot } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 import IntensityRing from "./IntensityRing";
 
 /** A stored pain entry as a row that opens it for editing. */
 export default function PainEntryRow({ entry, ...touchableProps }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatTime, joinDetails } = useFormatters();
   const { id, localDate, intensity, note } = entry;
   const area = t(`pain.areas.${entry.area}`);
   const time = formatTime(entry.at);
@@ -24,7 +24,7 @@ export default function PainEntryRow({ entry, ...touchableProps }) {
     <ThumbnailRow
       thumbnail={<IntensityRing intensity={intensity} />}
       title={area}
-      subtitle={joinWithDot(t(`pain.levels.${getIntensityLevel(intensity)}`), time)}
+      subtitle={joinDetails(t(`pain.levels.${getIntensityLevel(intensity)}`), time)}
       aria-label={joinLabel(area, intensityLabel, time, note)}
       onPress={() => router.navigate({ pathname: "/pain/entry", params: { id, localDate } })}
       {...touchableProps}

@@ -12,12 +12,11 @@ import { SPACING } from "@/constants/sizes";
 import { getLocalDate } from "@/domain/localDate";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServices, useServiceState } from "@/hooks/useServices";
-import { joinWithDot } from "@/utils/joinText";
 
 export default function TimeField({ control }) {
   const { t } = useTranslation();
   const { InlinePicker, openDialogs } = useServices().dateTimePicker;
-  const { formatRelativeDate, formatTime } = useFormatters();
+  const { formatRelativeDate, formatTime, joinDetails } = useFormatters();
   const today = useServiceState("calendar", (calendar) => calendar.today);
   const { field, fieldState } = useController({ control, name: "at" });
   const { error } = fieldState;
@@ -47,7 +46,7 @@ export default function TimeField({ control }) {
         <ListRow
           icon="calendar-outline"
           title={t("pain.form.time")}
-          subtitle={joinWithDot(formatRelativeDate(getLocalDate(value), today), formatTime(value))}
+          subtitle={joinDetails(formatRelativeDate(getLocalDate(value), today), formatTime(value))}
           onPress={openPicker}
         />
       </RowGroup>

@@ -4,7 +4,7 @@ import ListRow from "@/components/common/ListRow";
 import Pill from "@/components/common/Pill";
 import RowGroup from "@/components/common/RowGroup";
 import { useServices, useServiceState } from "@/hooks/useServices";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 /** Every way in which data can leave the app, under the current settings. */
 export default function OutgoingDataRows() {

@@ -6,11 +6,10 @@ import { findActiveCalibration } from "@/domain/calibration";
 import { getLocalDate } from "@/domain/localDate";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServiceState } from "@/hooks/useServices";
-import { joinWithDot } from "@/utils/joinText";
 
 export default function RecalibrateRow() {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const { formatRelativeDate, joinDetails } = useFormatters();
   const today = useServiceState("calendar", (calendar) => calendar.today);
   const mode = useServiceState("settings", (settings) => settings.defaultMode);
   const calibration = useServiceState("calibrations", ({ current }) =>
@@ -26,7 +25,7 @@ export default function RecalibrateRow() {
     <ListRow
       icon="locate-outline"
       title={t(calibration ? "settings.recalibrate" : "today.calibrate")}
-      subtitle={joinWithDot(t(`modes.${mode}.name`), status)}
+      subtitle={joinDetails(t(`modes.${mode}.name`), status)}
       onPress={() => router.navigate("/calibrate")}
     />
   );

@@ -6,14 +6,13 @@ import Typography from "@/components/common/Typography";
 import { findActiveCalibration, MODES } from "@/domain/calibration";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServices, useServiceState } from "@/hooks/useServices";
-import { joinWithDot } from "@/utils/joinText";
 
 import SheetRow from "./SheetRow";
 
 /** Each calibrated mode has its own threshold. */
 export default function ThresholdRow() {
   const { t } = useTranslation();
-  const { formatDegrees } = useFormatters();
+  const { formatDegrees, joinDetails } = useFormatters();
   const current = useServiceState("calibrations", (state) => state.current);
   const activeCalibrations = MODES.flatMap((mode) => findActiveCalibration(current, mode) ?? []);
   const summaries = activeCalibrations.map(
@@ -24,7 +23,7 @@ export default function ThresholdRow() {
     <SheetRow
       icon="speedometer-outline"
       title={t("settings.threshold")}
-      subtitle={joinWithDot(...summaries)}
+      subtitle={joinDetails(...summaries)}
     >
       <Typography color="textSecondary">{t("settings.thresholdHelp")}</Typography>
       {activeCalibrations.map((calibration) => (

@@ -5,18 +5,17 @@ import ListRow from "@/components/common/ListRow";
 import { MODE_ICONS } from "@/constants/icons";
 import { getHeldTallPercent } from "@/domain/dailyTotals";
 import { useFormatters } from "@/hooks/useLocale";
-import { joinWithDot } from "@/utils/joinText";
 import { getSummaryPath } from "@/utils/navigation";
 
 /** A stored session as a row that opens its Summary. */
 export default function SessionRow({ session }) {
   const { t } = useTranslation();
-  const { formatPercent, formatRoundedDuration, formatTime } = useFormatters();
+  const { formatPercent, formatRoundedDuration, formatTime, joinDetails } = useFormatters();
 
   return (
     <ListRow
       icon={MODE_ICONS[session.mode]}
-      title={joinWithDot(formatTime(session.startedAt), formatRoundedDuration(session.durationSec))}
+      title={joinDetails(formatTime(session.startedAt), formatRoundedDuration(session.durationSec))}
       subtitle={t("units.drifts", { count: session.driftCount })}
       value={formatPercent(getHeldTallPercent(session))}
       onPress={() => router.navigate(getSummaryPath(session))}

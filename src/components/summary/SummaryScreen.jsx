@@ -10,7 +10,6 @@ import Skeleton from "@/components/common/Skeleton";
 import Typography from "@/components/common/Typography";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServices, useServiceState } from "@/hooks/useServices";
-import { joinWithDot } from "@/utils/joinText";
 import { goBack } from "@/utils/navigation";
 
 import SummaryContent from "./SummaryContent";
@@ -55,12 +54,12 @@ export default function SummaryScreen() {
 
 function SessionDate({ session }) {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime } = useFormatters();
+  const { formatRelativeDate, formatTime, joinDetails } = useFormatters();
   const today = useServiceState("calendar", (calendar) => calendar.today);
 
   return (
     <Typography preset="caption" color="textSecondary">
-      {joinWithDot(
+      {joinDetails(
         t(`modes.${session.mode}.name`),
         formatRelativeDate(session.localDate, today),
         formatTime(session.startedAt),

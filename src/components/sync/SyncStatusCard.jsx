@@ -10,7 +10,7 @@ import { getLocalDate } from "@/domain/localDate";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServices, useServiceState } from "@/hooks/useServices";
 import { createThemedStyles, useColors } from "@/styles/theme";
-import { joinLabel } from "@/utils/joinText";
+import { joinLabel } from "@/utils/joinLabel";
 
 const STATUS_APPEARANCES = {
   syncing: { icon: "cloud", color: "primary", isBusy: true },
