@@ -28,7 +28,9 @@ export function createHealthKit() {
 
     async writeMindful(start, end, sessionId) {
       if (!(await canWrite())) return false;
-      const metadata = { HKSyncIdentifier: sessionId, HKSyncVersion: 1 };
+      // The keys reach HealthKit unchanged. It does not deduplicate on `HKSyncIdentifier`, the name
+      // in the library's generated types.
+      const metadata = { HKMetadataKeySyncIdentifier: sessionId, HKMetadataKeySyncVersion: 1 };
       const sample = await saveCategorySample(
         MINDFUL_SESSION,
         NOT_APPLICABLE,

@@ -60,7 +60,7 @@ test("saves a mindful session whose sync identifier is the session id", async ()
     0,
     START,
     END,
-    { HKSyncIdentifier: "session-1", HKSyncVersion: 1 },
+    { HKMetadataKeySyncIdentifier: "session-1", HKMetadataKeySyncVersion: 1 },
   );
 });
 
