@@ -54,9 +54,12 @@ describe("iOS", () => {
     });
   });
 
-  test.each(["billing", "head-motion"])("links the %s module", (name) => {
-    expect(expoModules.map(({ packageName }) => packageName)).toContain(name);
-  });
+  test.each(["billing", "cloud-kit", "expo-widgets", "head-motion"])(
+    "links the %s module",
+    (name) => {
+      expect(expoModules.map(({ packageName }) => packageName)).toContain(name);
+    },
+  );
 
   test("does not link notifee", () => {
     expect(Object.keys(libraries)).not.toContain("@notifee/react-native");
@@ -136,7 +139,10 @@ describe("Android", () => {
     expect(actions).toContainEqual({ $: { "android:name": action } });
   });
 
-  test.each(["billing", "head-motion", "health-rationale"])("links the %s module", (name) => {
-    expect(autolinking.expoModules.map(({ packageName }) => packageName)).toContain(name);
-  });
+  test.each(["billing", "document-tree", "head-motion", "health-rationale"])(
+    "links the %s module",
+    (name) => {
+      expect(autolinking.expoModules.map(({ packageName }) => packageName)).toContain(name);
+    },
+  );
 });
