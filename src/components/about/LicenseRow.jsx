@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import Typography from "@/components/common/Typography";
 import VerbatimBlock from "@/components/common/VerbatimBlock";
-import SheetRow from "@/components/settings/SheetRow";
+import SheetRow from "@/components/modals/SheetRow";
 import { SPACING } from "@/constants/sizes";
 import { useFormatters } from "@/hooks/useLocale";
 

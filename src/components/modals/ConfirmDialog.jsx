@@ -8,7 +8,7 @@ import { createThemedStyles } from "@/styles/theme";
 
 import ModalOverlay from "./ModalOverlay";
 
-/** Asks before a destructive action. `children` go between the confirm and cancel buttons. */
+/** Asks before a destructive action. `children` go under the message. */
 export default function ConfirmDialog({
   isVisible,
   title,
@@ -31,10 +31,10 @@ export default function ConfirmDialog({
             {title}
           </Typography>
           <Typography color="textSecondary">{message}</Typography>
+          {children}
         </ScrollView>
         <View style={styles.stack}>
           <Button variant="destructive" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
-          {children}
           <Button variant="neutral" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
         </View>
       </View>

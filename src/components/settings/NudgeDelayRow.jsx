@@ -2,11 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import OptionList from "@/components/common/OptionList";
 import Typography from "@/components/common/Typography";
+import SheetRow from "@/components/modals/SheetRow";
 import { NUDGE_DELAYS_SEC } from "@/domain/session/nudgeSchedule";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServices, useServiceState } from "@/hooks/useServices";
-
-import SheetRow from "./SheetRow";
 
 export default function NudgeDelayRow() {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import RowGroup from "@/components/common/RowGroup";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import SectionTitle from "@/components/common/SectionTitle";
 import ExportRow from "@/components/export/ExportRow";
+import SheetRow from "@/components/modals/SheetRow";
 import SyncRows from "@/components/sync/SyncRows";
 import { useServices, useServiceState } from "@/hooks/useServices";
 import { LANGUAGE_NAMES } from "@/i18n/languages";
@@ -16,7 +17,6 @@ import HealthRow from "./HealthRow";
 import NudgeDelayRow from "./NudgeDelayRow";
 import NudgeStyleOptions from "./NudgeStyleOptions";
 import RecalibrateRow from "./RecalibrateRow";
-import SheetRow from "./SheetRow";
 import ThresholdRow from "./ThresholdRow";
 import VolumeRow from "./VolumeRow";
 

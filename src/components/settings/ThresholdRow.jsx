@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import ThresholdSlider from "@/components/calibration/ThresholdSlider";
 import Typography from "@/components/common/Typography";
+import SheetRow from "@/components/modals/SheetRow";
 import { findActiveCalibration, MODES } from "@/domain/calibration";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServices, useServiceState } from "@/hooks/useServices";
-
-import SheetRow from "./SheetRow";
 
 /** Each calibrated mode has its own threshold. */
 export default function ThresholdRow() {

@@ -2,10 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import Button from "@/components/common/Button";
 import SliderCard from "@/components/common/SliderCard";
+import SheetRow from "@/components/modals/SheetRow";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServices, useServiceState } from "@/hooks/useServices";
-
-import SheetRow from "./SheetRow";
 
 // A silent tone would leave the "Tone" style with no nudge at all.
 const MIN_VOLUME_PERCENT = 5;

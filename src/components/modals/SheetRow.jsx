@@ -1,7 +1,8 @@
 import { useState } from "react";
 
 import ListRow from "@/components/common/ListRow";
-import BottomSheet from "@/components/modals/BottomSheet";
+
+import BottomSheet from "./BottomSheet";
 
 /** A row that opens its `children` in a bottom sheet. */
 export default function SheetRow({ children, ...rowProps }) {
