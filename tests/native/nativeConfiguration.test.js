@@ -145,4 +145,10 @@ describe("Android", () => {
       expect(autolinking.expoModules.map(({ packageName }) => packageName)).toContain(name);
     },
   );
+
+  test("does not link expo-widgets, whose WorkManager classes duplicate notifee's", () => {
+    expect(autolinking.expoModules.map(({ packageName }) => packageName)).not.toContain(
+      "expo-widgets",
+    );
+  });
 });
