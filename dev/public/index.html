@@ -21,6 +21,11 @@
         display: flex;
         overflow: hidden;
       }
+      /* Text follows the layout's direction, as on a phone, and not its own first letter. */
+      [dir="auto"]:not(textarea, [data-testid="verbatim"]),
+      textarea:placeholder-shown {
+        direction: inherit;
+      }
       #controls {
         display: none;
       }

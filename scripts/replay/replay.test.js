@@ -3,9 +3,9 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { createPitchSamples } from "../../tests/support/pitchSamples";
 import { parseTrace } from "./parseTrace";
 import { replaySamples } from "./replaySamples";
+import { createPitchSamples } from "../../tests/support/pitchSamples";
 
 describe("parseTrace", () => {
   test.each([

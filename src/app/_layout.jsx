@@ -8,7 +8,10 @@ export { default as ErrorBoundary } from "@/components/shell/CrashScreen";
 // A deep link opens over the tabs, so that there is always a screen to go back to.
 export const unstable_settings = { anchor: "(tabs)" };
 
-const MODAL_OPTIONS = { presentation: "fullScreenModal", animation: "slide_from_bottom" };
+// Not a native modal: on iOS, that conflicts with the Modal of sheets and dialogs.
+const MODAL_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false };
+// From iOS 26 a swipe anywhere goes back, which would take over a slider's drag.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function RootLayout() {
   const onboardingDone = useServiceState("settings", (settings) => settings.onboardingDone);
@@ -31,7 +34,7 @@ export default function RootLayout() {
           <Stack.Screen name="about" />
           <Stack.Screen name="[...unknown]" />
         </Stack.Protected>
-        <Stack.Screen name="calibrate" />
+        <Stack.Screen name="calibrate" options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="privacy" options={MODAL_OPTIONS} />
         <Stack.Screen name="terms" options={MODAL_OPTIONS} />
       </Stack>

@@ -1,7 +1,12 @@
 import { useWindowDimensions } from "react-native";
 
 const LARGE_TEXT_SCALE = 1.3;
+const NARROW_WIDTH = 360;
 const MIN_ILLUSTRATION_SIZE = 132;
+
+export function useIsNarrow() {
+  return useWindowDimensions().width < NARROW_WIDTH;
+}
 
 /** Whether the system's text size calls for stacking what normally stands side by side. */
 export function useIsLargeText() {

@@ -1,5 +1,6 @@
 import { getTextStyle } from "@/styles/typography";
 
+import { useIsNarrow } from "./useLayoutScale";
 import { useServiceState } from "./useServices";
 
 export function useFormatters() {
@@ -22,5 +23,5 @@ export function useMirrorStyle() {
 
 export function useTextStyle(presetName) {
   const language = useServiceState("locale", (locale) => locale.language);
-  return getTextStyle(presetName, language);
+  return getTextStyle(presetName, language, useIsNarrow());
 }

@@ -22,7 +22,8 @@ export function createFormatters({ language, formatTag, uses24HourClock }, t) {
   const timeFormat = new Intl.DateTimeFormat(formatTag, {
     hour: "numeric",
     minute: "2-digit",
-    hourCycle: uses24HourClock ? "h23" : "h12",
+    // Null means that the system has no setting, so the locale decides.
+    ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? "h23" : "h12" }),
   });
   const dateFormats = {};
 

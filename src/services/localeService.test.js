@@ -1,6 +1,6 @@
+import { createLocaleService } from "./localeService";
 import { createFakeAppState } from "../../dev/fakePhoneState";
 import { createFakeSystem } from "../../dev/fakeSystem";
-import { createLocaleService } from "./localeService";
 
 function createLocale(...languageTags) {
   const adapters = {

@@ -12,11 +12,23 @@ const TEXT_PRESETS = {
   axis: { fontSize: 12, lineHeight: 16, weight: 600, maxScale: 1.15 },
 };
 
+const NARROW_SIZES = {
+  figure: { fontSize: 46, lineHeight: 52 },
+  stat: { fontSize: 32, lineHeight: 40 },
+  title: { fontSize: 23, lineHeight: 29 },
+  heading: { fontSize: 18, lineHeight: 24 },
+  label: { fontSize: 15, lineHeight: 20 },
+  body: { fontSize: 15, lineHeight: 21 },
+};
+
 const ARABIC_LINE_HEIGHT_FACTOR = 1.2;
 
 /** Returns the font style of `presetName` in the script of `language`. */
-export function getTextStyle(presetName, language) {
-  const { fontSize, lineHeight, weight, letterSpacing } = TEXT_PRESETS[presetName];
+export function getTextStyle(presetName, language, isNarrow = false) {
+  const { fontSize, lineHeight, weight, letterSpacing } = {
+    ...TEXT_PRESETS[presetName],
+    ...(isNarrow && NARROW_SIZES[presetName]),
+  };
   if (language === "ar") {
     return {
       fontSize,

@@ -18,7 +18,7 @@ const ONE_SECOND_SWEEP = { duration: 1000, easing: Easing.linear };
 export default function CaptureProgress({ capture, mode }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const size = useIllustrationSize(300, 440);
+  const size = useIllustrationSize(300, 390);
   const { stage, cause, remainingSec } = capture;
   const hasFailed = stage === "failed";
   const messageKey = hasFailed ? `calibration.failed.${cause}` : `calibration.${stage}`;

@@ -22,32 +22,35 @@ export default function SetupStep({ header }) {
   const { t } = useTranslation();
   const { calibrationFlow } = useServices();
   const mode = useServiceState("calibrationFlow", (flow) => flow.mode);
-  const isReceiving = useServiceState("sensor", (sensor) => sensor.signal === "receiving");
+  const { signal, hint } = useServiceState("sensor");
+  const isReceiving = signal === "receiving";
   const issue = useSensorIssue(mode);
 
   const footer = issue ? (
     <SensorIssueActions issue={issue} mode={mode} onSwitchMode={calibrationFlow.open} />
   ) : (
-    <Button
-      label={t("calibration.setup.start")}
-      isDisabled={!isReceiving}
-      onPress={calibrationFlow.startCapture}
-    />
+    <>
+      <View style={styles.pills}>
+        <SignalPill mode={mode} />
+        {mode === "camera" && isReceiving && !hint && <ShouldersPill />}
+      </View>
+      <Button
+        label={t("calibration.setup.start")}
+        isDisabled={!isReceiving}
+        onPress={calibrationFlow.startCapture}
+      />
+    </>
   );
 
   return (
     <ScreenLayout background="card" header={header} footer={footer}>
       <ModeSwitch mode={mode} onSelect={calibrationFlow.open} />
-      {issue ? (
-        <SensorIssue issue={issue} />
-      ) : (
-        <Instructions mode={mode} isReceiving={isReceiving} />
-      )}
+      {issue ? <SensorIssue issue={issue} /> : <Instructions mode={mode} />}
     </ScreenLayout>
   );
 }
 
-function Instructions({ mode, isReceiving }) {
+function Instructions({ mode }) {
   const { t } = useTranslation();
   const size = useIllustrationSize(248, 550);
   const isDesk = mode === "camera";
@@ -60,10 +63,6 @@ function Instructions({ mode, isReceiving }) {
         title={t(`calibration.setup.${mode}.title`)}
         body={t(`calibration.setup.${mode}.body`)}
       />
-      <View style={styles.pills}>
-        <SignalPill mode={mode} />
-        {isDesk && isReceiving && <ShouldersPill />}
-      </View>
       {isDesk && <CameraNotes />}
     </View>
   );
@@ -71,10 +70,10 @@ function Instructions({ mode, isReceiving }) {
 
 const styles = StyleSheet.create({
   pills: {
-    alignSelf: "stretch",
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    gap: SPACING.sm,
+    gap: SPACING.xs,
+    marginBottom: SPACING.xs,
   },
 });

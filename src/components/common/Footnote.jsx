@@ -6,9 +6,9 @@ import Icon from "./Icon";
 import Typography from "./Typography";
 
 /** A quiet line of text after a small icon. */
-export default function Footnote({ icon, text }) {
+export default function Footnote({ icon, text, isCentered = false }) {
   return (
-    <View style={styles.footnote}>
+    <View style={[styles.footnote, isCentered && styles.centered]}>
       <Icon name={icon} size={16} color="textSecondary" />
       <Typography preset="caption" color="textSecondary">
         {text}
@@ -19,4 +19,5 @@ export default function Footnote({ icon, text }) {
 
 const styles = StyleSheet.create({
   footnote: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  centered: { alignSelf: "center" },
 });

@@ -36,6 +36,6 @@ export default function StatGroup({ stats, isInset = false }) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: "row", gap: 0, paddingHorizontal: SPACING.xs },
-  cell: { flexGrow: 1, flexShrink: 1, minWidth: "28%", paddingHorizontal: SPACING.xs },
+  cell: { flexGrow: 1, minWidth: "24%", maxWidth: "44%", paddingHorizontal: SPACING.xs },
   divided: { borderStartWidth: 1, borderStartColor: colors.border },
 }));

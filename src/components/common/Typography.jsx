@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from "react-native";
+import { Platform, StyleSheet, Text } from "react-native";
 
 import { useTextStyle } from "@/hooks/useLocale";
 import { useColors } from "@/styles/theme";
@@ -33,7 +33,8 @@ export default function Typography({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: "100%" },
+  // iOS aligns text with the layout direction only if told "left", which it then mirrors.
+  text: { flexShrink: 1, maxWidth: "100%", textAlign: Platform.select({ ios: "left" }) },
   centered: { textAlign: "center" },
   tabular: { fontVariant: ["tabular-nums"] },
 });

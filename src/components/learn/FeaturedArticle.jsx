@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import Pill from "@/components/common/Pill";
 import Touchable from "@/components/common/Touchable";
 import Typography from "@/components/common/Typography";
 import { READING_TIME_MIN } from "@/constants/articles";
 import { RADIUS, SPACING } from "@/constants/sizes";
-import { useIsLargeText } from "@/hooks/useLayoutScale";
+import { useIsLargeText, useIsNarrow } from "@/hooks/useLayoutScale";
 import { createThemedStyles, useColors } from "@/styles/theme";
 import { joinLabel } from "@/utils/joinLabel";
 
@@ -16,7 +16,7 @@ export default function FeaturedArticle({ article, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const title = t(article.titleKey);
   const readingTime = t("learn.readingTime", { minutes: READING_TIME_MIN });
@@ -35,7 +35,7 @@ export default function FeaturedArticle({ article, onPress }) {
       {!isLargeText && (
         <ArticleIllustration
           articleId={article.id}
-          size={width < 360 ? 92 : 124}
+          size={isNarrow ? 92 : 124}
           backgroundColor={colors.card}
         />
       )}

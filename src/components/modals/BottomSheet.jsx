@@ -10,7 +10,8 @@ import { createThemedStyles } from "@/styles/theme";
 
 import ModalOverlay from "./ModalOverlay";
 
-export default function BottomSheet({ isVisible, title, onClose, children }) {
+/** `children` scroll, and `footer` stays in view. */
+export default function BottomSheet({ isVisible, title, footer, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -27,6 +28,7 @@ export default function BottomSheet({ isVisible, title, onClose, children }) {
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </EnterTransition>
     </ModalOverlay>
   );
@@ -51,4 +53,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACING.sm,
   },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
 }));

@@ -45,7 +45,7 @@ export default function OnboardingPanel({ name, mode, onSelectMode }) {
 
 function IntroductionPanel({ name }) {
   const { t } = useTranslation();
-  const size = useIllustrationSize(276, 430);
+  const size = useIllustrationSize(276, 420);
   const { Illustration, bodyKey } = INTRODUCTIONS[name];
 
   return (

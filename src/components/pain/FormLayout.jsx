@@ -35,7 +35,8 @@ const useStyles = createThemedStyles((colors) => ({
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
     backgroundColor: colors.card,
   },
 }));

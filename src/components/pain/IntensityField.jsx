@@ -20,7 +20,7 @@ const SCALE = { min: 0, max: MAX_INTENSITY };
 export default function IntensityField({ control }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, localizeDigits } = useFormatters();
   const { field, fieldState } = useController({ control, name: "intensity" });
   const { error } = fieldState;
   const label = t("pain.form.intensity", SCALE);
@@ -45,7 +45,7 @@ export default function IntensityField({ control }) {
             onPress={() => applyStep(-1)}
           />
           <TextField
-            field={field}
+            field={{ ...field, value: localizeDigits(field.value) }}
             preset="stat"
             aria-label={label}
             inputMode="numeric"

@@ -27,16 +27,17 @@ const ISSUE_ICONS = {
 
 export default function SensorIssue({ issue }) {
   const { t } = useTranslation();
-  const size = useIllustrationSize(232, 520, { isOptional: true });
+  const size = useIllustrationSize(232, 520);
   const title = t(`sensor.issues.${issue}.title`);
   const Illustration = ISSUE_ILLUSTRATIONS[issue];
   useAnnouncement(title);
 
   return (
     <View style={stageStyles.stage}>
-      {size > 0 && Illustration && <Illustration size={size} />}
-      {size > 0 && !Illustration && (
-        <IconIllustration icon={ISSUE_ICONS[issue]} tone="warning" size={size * 0.8} />
+      {Illustration ? (
+        <Illustration size={size} />
+      ) : (
+        <IconIllustration icon={ISSUE_ICONS[issue]} tone="warning" size={size - 52} />
       )}
       <Message title={title} body={t(`sensor.issues.${issue}.body`)} />
       {issue === "cameraPrompt" && <CameraNotes />}

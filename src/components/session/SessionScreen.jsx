@@ -1,8 +1,10 @@
 import { Redirect } from "expo-router";
 import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 
 import CaptureProgress from "@/components/calibration/CaptureProgress";
 import ErrorState from "@/components/common/ErrorState";
+import Footnote from "@/components/common/Footnote";
 import NavigationHeader from "@/components/common/NavigationHeader";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import SensorIssue from "@/components/sensor/SensorIssue";
@@ -16,6 +18,7 @@ import SessionHeader from "./SessionHeader";
 import SessionStage from "./SessionStage";
 
 export default function SessionScreen() {
+  const { t } = useTranslation();
   const { session } = useServices();
   const view = useServiceState("session");
   const issue = useSensorIssue(view.mode);
@@ -46,7 +49,14 @@ export default function SessionScreen() {
     <ScreenLayout
       background="card"
       header={<SessionHeader view={view} />}
-      footer={<SessionActions view={view} issue={issue} />}
+      footer={
+        <>
+          {view.mode === "camera" && (
+            <Footnote icon="eye-off-outline" text={t("sensor.cameraPrivacy")} isCentered />
+          )}
+          <SessionActions view={view} issue={issue} />
+        </>
+      }
     >
       {content}
     </ScreenLayout>

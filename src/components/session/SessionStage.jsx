@@ -1,8 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import Banner from "@/components/common/Banner";
-import Footnote from "@/components/common/Footnote";
 import Message from "@/components/common/Message";
 import LiveFigure from "@/components/figure/LiveFigure";
 import SignalPill from "@/components/sensor/SignalPill";
@@ -18,7 +16,6 @@ import { useSessionStatus } from "./useSessionStatus";
 
 /** The figure, the status in words and the timers. */
 export default function SessionStage({ view, issue }) {
-  const { t } = useTranslation();
   const { session } = useServices();
   const offsetDeg = useLiveOffset(session.offsetStore);
   const { posture, title, body, bannerMessage } = useSessionStatus(view, issue);
@@ -48,7 +45,6 @@ export default function SessionStage({ view, issue }) {
       ) : (
         <SessionTimer view={view} />
       )}
-      {isDesk && <Footnote icon="eye-off-outline" text={t("sensor.cameraPrivacy")} />}
     </View>
   );
 }

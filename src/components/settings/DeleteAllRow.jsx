@@ -51,20 +51,29 @@ export default function DeleteAllRow() {
         subtitle={t("deleteAll.summary")}
         onPress={openSheet}
       />
-      <BottomSheet isVisible={isOpen} title={t("deleteAll.title")} onClose={closeSheet}>
+      <BottomSheet
+        isVisible={isOpen}
+        title={t("deleteAll.title")}
+        footer={
+          <>
+            {" "}
+            <SyncErrorBanner error={cloudDeletion.error} />
+            {localDeletion.isError && <Banner tone="error" message={t("deleteAll.failed")} />}
+            <Button
+              variant="destructive"
+              label={t("deleteAll.confirm")}
+              isBusy={isPending}
+              onPress={() => (includesCloudCopy ? cloudDeletion : localDeletion).mutate()}
+            />
+            <Button variant="neutral" label={t("common.cancel")} onPress={closeSheet} />
+          </>
+        }
+        onClose={closeSheet}
+      >
         <Typography color="textSecondary">{t("deleteAll.message")}</Typography>
         {hasCloudCopy && (
           <CloudCopyQuestion isIncluded={includesCloudCopy} onChange={answerCloudQuestion} />
         )}
-        <SyncErrorBanner error={cloudDeletion.error} />
-        {localDeletion.isError && <Banner tone="error" message={t("deleteAll.failed")} />}
-        <Button
-          variant="destructive"
-          label={t("deleteAll.confirm")}
-          isBusy={isPending}
-          onPress={() => (includesCloudCopy ? cloudDeletion : localDeletion).mutate()}
-        />
-        <Button variant="neutral" label={t("common.cancel")} onPress={closeSheet} />
       </BottomSheet>
     </>
   );

@@ -11,6 +11,7 @@ import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { FREE_LIMIT_SEC, isCheckIn, MAX_UNCOUNTED_DURATION_SEC } from "@/domain/allowance";
 import { getHeldTallPercent } from "@/domain/dailyTotals";
+import { useIsNarrow } from "@/hooks/useLayoutScale";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServiceState } from "@/hooks/useServices";
 import { openPaywall } from "@/utils/navigation";
@@ -28,6 +29,7 @@ export default function SummaryContent({ session, driftEvents }) {
   const { t } = useTranslation();
   const { formatClock, formatDuration, formatNumber, formatPercent } = useFormatters();
   const isPaid = useServiceState("entitlement", (entitlement) => entitlement.isPaid);
+  const ringSize = useIsNarrow() ? 148 : 188;
   const percent = getHeldTallPercent(session) ?? 0;
   const isCounted = isCheckIn(session);
   const sentences = [
@@ -38,7 +40,7 @@ export default function SummaryContent({ session, driftEvents }) {
   return (
     <>
       <View style={styles.headline}>
-        <ProgressRing size={188} strokeWidth={16} progress={percent / 100}>
+        <ProgressRing size={ringSize} strokeWidth={ringSize / 12} progress={percent / 100}>
           <View accessible style={styles.ringText}>
             <Typography preset="stat" isCentered maxFontSizeMultiplier={1.1}>
               {formatPercent(percent)}
@@ -86,5 +88,5 @@ export default function SummaryContent({ session, driftEvents }) {
 
 const styles = StyleSheet.create({
   headline: { alignItems: "center", gap: SPACING.lg, paddingVertical: SPACING.sm },
-  ringText: { maxWidth: 144 },
+  ringText: { maxWidth: "76%" },
 });

@@ -22,7 +22,22 @@ export default function SyncSetupSheet({ isVisible, onClose }) {
   }
 
   return (
-    <BottomSheet isVisible={isVisible} title={t("sync.title")} onClose={closeSheet}>
+    <BottomSheet
+      isVisible={isVisible}
+      title={t("sync.title")}
+      footer={
+        <>
+          {" "}
+          <SyncErrorBanner error={error} />
+          <Button
+            label={t(`sync.${sync.provider}.turnOn`)}
+            isBusy={isPending}
+            onPress={() => mutate(undefined, { onSuccess: closeSheet })}
+          />
+        </>
+      }
+      onClose={closeSheet}
+    >
       <Typography color="textSecondary">{t(`sync.${sync.provider}.intro`)}</Typography>
       <RowGroup isInset>
         <ListRow
@@ -36,12 +51,6 @@ export default function SyncSetupSheet({ isVisible, onClose }) {
           subtitle={t("sync.excluded.body")}
         />
       </RowGroup>
-      <SyncErrorBanner error={error} />
-      <Button
-        label={t(`sync.${sync.provider}.turnOn`)}
-        isBusy={isPending}
-        onPress={() => mutate(undefined, { onSuccess: closeSheet })}
-      />
     </BottomSheet>
   );
 }

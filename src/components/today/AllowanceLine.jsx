@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     gap: 2,
     marginVertical: -SPACING.sm,
     paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   text: {
     flex: 1,

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import Typography from "@/components/common/Typography";
 import FigureIllustration from "@/components/illustrations/FigureIllustration";
 import { RADIUS, SPACING } from "@/constants/sizes";
-import { useIsLargeText } from "@/hooks/useLayoutScale";
+import { useIsLargeText, useIsNarrow } from "@/hooks/useLayoutScale";
 import { useFormatters } from "@/hooks/useLocale";
 import { useServiceState } from "@/hooks/useServices";
 import { createThemedStyles, useColors } from "@/styles/theme";
@@ -13,7 +13,7 @@ export default function TodayHero({ total: { date, heldTallSec, sessions } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const { formatDate, formatNumber } = useFormatters();
   const mode = useServiceState("settings", (settings) => settings.defaultMode);
@@ -42,7 +42,7 @@ export default function TodayHero({ total: { date, heldTallSec, sessions } }) {
       </View>
       {!isLargeText && (
         <FigureIllustration
-          size={width < 360 ? 96 : 132}
+          size={isNarrow ? 96 : 132}
           backgroundColor={colors.onHero}
           hasEarbud={mode === "earbud"}
         />

@@ -1,5 +1,5 @@
-import { createPitchSamples } from "../../../tests/support/pitchSamples";
 import { createNeutralCapture } from "./neutralCapture";
+import { createPitchSamples } from "../../../tests/support/pitchSamples";
 
 function runCapture(samples) {
   const capture = createNeutralCapture("earbud", 0);

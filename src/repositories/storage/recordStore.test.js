@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-import { createFakeStorage, createMemoryStorage } from "../../../dev/fakeStorage";
-import { advanceClock, installFakeClock } from "../../../tests/support/launchServices";
 import { createRecordStore } from "./recordStore";
 import { createWriteQueue } from "./writeQueue";
+import { createFakeStorage, createMemoryStorage } from "../../../dev/fakeStorage";
+import { advanceClock, installFakeClock } from "../../../tests/support/launchServices";
 
 const schema = z.object({ id: z.number() });
 
