@@ -1,8 +1,11 @@
+import path from "node:path";
+
 import sharp from "sharp";
 
 import { measureDeskSample } from "@/domain/desk/deskOffset";
 import { createFramePipeline, processFrame } from "@/domain/pose/framePipeline";
 import { getHeadAxes } from "@/domain/pose/headGeometry";
+import { getMean } from "@/utils/statistics";
 
 import { createFakeDeskSample } from "../../dev/fakeDepthPose";
 import { readColorImage } from "../../scripts/desk/imageViews";
@@ -11,26 +14,41 @@ import { renderPortraits, renderPortraitsToPng } from "../../scripts/desk/render
 import { loadModelsForTests } from "../support/loadModelsForTests";
 import { projectHead } from "../support/projectHead";
 
+const AVATAR_DIRECTORY = path.join(__dirname, "..", "fixtures", "avatars");
 const USER = { faceX: 240, faceY: 340 };
 const PASSER_BY = { scale: 0.55, faceX: 370, faceY: 130 };
 const models = loadModelsForTests();
 
-/** Calibrates on the user. The result shows an image to the same pipeline and measures it. */
-async function startSession() {
+/** Calibrates on `neutralImage`. The result returns each sample of an image and its measurement. */
+function startTracking(neutralImage) {
   const pipeline = createFramePipeline(models);
   let timeMs = 0;
   const showImage = (image, durationMs) =>
     Array.from({ length: durationMs / 200 }, () =>
       processFrame(pipeline, { image, depthMap: null, timeMs: (timeMs += 200) }),
     );
-  const { calibration, baseline } = calibrateOnSamples(
-    showImage(await renderPortraits([USER]), 1000),
-  );
+  const { calibration, baseline } = calibrateOnSamples(showImage(neutralImage, 1000));
 
-  return (image) => {
-    const sample = showImage(image, 2200).at(-1);
-    return { sample, measurement: measureDeskSample(sample, calibration, baseline) };
-  };
+  return (image, durationMs) =>
+    showImage(image, durationMs).map((sample) => ({
+      sample,
+      measurement: measureDeskSample(sample, calibration, baseline),
+    }));
+}
+
+/** Calibrates on the user. The result shows an image to the same pipeline and measures it. */
+async function startSession() {
+  const trackImage = startTracking(await renderPortraits([USER]));
+  return (image) => trackImage(image, 2200).at(-1);
+}
+
+/** Returns the mean offset from the fourth to the eighth second for which `pose` is held. */
+async function measureHeldOffsetDeg(scene, pose) {
+  const readPose = (name) => readColorImage(path.join(AVATAR_DIRECTORY, `${scene}-${name}.jpg`));
+  const trackImage = startTracking(await readPose("neutral"));
+  const image = await readPose(pose);
+  trackImage(image, 4000);
+  return getMean(trackImage(image, 4000).map(({ measurement }) => measurement.offsetDeg));
 }
 
 test("a head that moves forward while level passes the default threshold", async () => {
@@ -41,16 +59,30 @@ test("a head that moves forward while level passes the default threshold", async
   expect(measurement.offsetDeg).toBeGreaterThan(12);
 });
 
-test("a turn to a second monitor is no nod, although the phone is below eye level", () => {
-  const createSample = (yawDeg) => ({
-    ...createFakeDeskSample(),
-    ...getHeadAxes(projectHead({ yawDeg, cameraBelowDeg: 30 })),
+describe("a turn to a second monitor", () => {
+  test("is no nod with exact landmarks, although the phone is below eye level", () => {
+    const createSample = (yawDeg) => ({
+      ...createFakeDeskSample(),
+      ...getHeadAxes(projectHead({ yawDeg, cameraBelowDeg: 30 })),
+    });
+    const { calibration, baseline } = calibrateOnSamples([createSample(0)]);
+
+    const { offsetDeg } = measureDeskSample(createSample(45), calibration, baseline);
+
+    expect(offsetDeg).toBeCloseTo(0, 1);
   });
-  const { calibration, baseline } = calibrateOnSamples([createSample(0)]);
 
-  const { offsetDeg } = measureDeskSample(createSample(45), calibration, baseline);
+  test("is no nod in a rendered image from below eye level", async () => {
+    expect(Math.abs(await measureHeldOffsetDeg("low-camera", "turned"))).toBeLessThan(5);
+  });
 
-  expect(offsetDeg).toBeCloseTo(0, 1);
+  test("stays under the default threshold while hair covers the cheek", async () => {
+    expect(await measureHeldOffsetDeg("long-hair", "turned")).toBeLessThan(12);
+  });
+
+  test("passes the default threshold with a nod of 20°", async () => {
+    expect(await measureHeldOffsetDeg("low-camera", "turned-nodding")).toBeGreaterThan(12);
+  });
 });
 
 test("a half-shadowed face is found and measured", async () => {

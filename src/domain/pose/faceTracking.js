@@ -5,7 +5,7 @@ import { createModelRunner } from "./inference";
 const MAX_FIT_COUNT = 3;
 const MAX_SETTLED_CROP_CHANGE = 0.05;
 const MAX_FOLLOWED_CROP_CHANGE = 0.15;
-const LARGER_FACE_SEARCH_INTERVAL_MS = 2000;
+const REDETECTION_INTERVAL_MS = 2000;
 
 export function createFaceTracker(models) {
   "worklet";
@@ -63,13 +63,17 @@ function acquireFace(tracker, image, timeMs) {
   );
 }
 
-/** Without this search, the tracker would stay on a bystander after the user has sat down again. */
-function findLargerFaceCrops(tracker, image, timeMs) {
+/**
+ * Periodically returns the detector's crops of any larger face and of the tracked one. Without
+ * them, the tracker would stay on a bystander after the user has sat down again, and on a face in
+ * profile its crop would shrink from fit to fit, which changes the pitch.
+ */
+function redetectFaceCrops(tracker, image, timeMs) {
   "worklet";
-  if (timeMs - tracker.searchedAtMs < LARGER_FACE_SEARCH_INTERVAL_MS) return [];
+  if (timeMs - tracker.searchedAtMs < REDETECTION_INTERVAL_MS) return [];
   tracker.searchedAtMs = timeMs;
   return detectFaceCrops(tracker.detectorRunner, image, Math.max(image.width, image.height)).filter(
-    (crop) => crop.sizePx > tracker.crop.sizePx && !isSameFace(crop, tracker.crop),
+    (crop) => crop.sizePx > tracker.crop.sizePx || isSameFace(crop, tracker.crop),
   );
 }
 
@@ -77,8 +81,8 @@ function findLargerFaceCrops(tracker, image, timeMs) {
 function followFace(tracker, image, timeMs) {
   "worklet";
   if (!tracker.crop) return null;
-  const largerCrop = fitFirstFace(tracker, image, findLargerFaceCrops(tracker, image, timeMs));
-  if (largerCrop) return largerCrop;
+  const redetectedCrop = fitFirstFace(tracker, image, redetectFaceCrops(tracker, image, timeMs));
+  if (redetectedCrop) return redetectedCrop;
   const crop = fitUntilSettled(tracker, image, tracker.crop);
   return crop && getCropChange(tracker.crop, crop) < MAX_FOLLOWED_CROP_CHANGE ? crop : null;
 }
