@@ -7,10 +7,24 @@ const globals = require("globals");
 /** A layer may import only the layers after it. */
 const LAYERS = ["app", "components", "hooks", "state", "services", "repositories", "domain"];
 
+const getSourcePath = (directory) => `./src/${directory}`;
+
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
-  target: `./src/${layer}`,
-  from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
+  target: getSourcePath(layer),
+  from: LAYERS.slice(0, index + 1).map(getSourcePath),
 }));
+
+/** These directories are outside the layers, and import no layer except domain/. */
+const SHARED_DIRECTORIES = ["adapters", "constants", "i18n", "styles", "utils"];
+
+const sharedZones = [
+  {
+    target: SHARED_DIRECTORIES.map(getSourcePath),
+    from: LAYERS.filter((layer) => layer !== "domain").map(getSourcePath),
+  },
+  // These would bring React Native into domain/.
+  { target: "./src/domain", from: ["./src/styles", "./src/utils/navigation.js"] },
+];
 
 const injectionZones = [
   { target: ["./src", "./index.js"], from: ["./dev", "./tests", "./scripts"] },
@@ -21,9 +35,12 @@ const ADAPTER_LIBRARIES = [
   "@kingstinct/react-native-healthkit",
   "@notifee/react-native",
   "@react-native-async-storage/async-storage",
+  "@react-native-community/datetimepicker",
   "expo-audio",
   "expo-file-system",
   "expo-haptics",
+  "expo-keep-awake",
+  "expo-localization",
   "expo-print",
   "expo-sharing",
   "expo-widgets",
@@ -50,6 +67,7 @@ const restrictedProperties = [
 ];
 
 const networkImport = { name: "expo/fetch", message: NETWORK_MESSAGE };
+const adapterImports = { group: ADAPTER_LIBRARIES, message: "Only src/adapters/ may import it." };
 const TEST_FILES = ["**/*.test.{js,jsx}"];
 
 module.exports = defineConfig([
@@ -80,14 +98,17 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
-      "import/no-restricted-paths": ["error", { zones: [...layerZones, ...injectionZones] }],
+      "import/no-restricted-paths": [
+        "error",
+        { zones: [...layerZones, ...sharedZones, ...injectionZones] },
+      ],
       "no-console": "error",
       "no-restricted-globals": [
         "error",
         ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
         { name: "__DEV__", message: "Development-only code belongs in dev/." },
       ],
-      "no-restricted-imports": ["error", networkImport, ...ADAPTER_LIBRARIES],
+      "no-restricted-imports": ["error", { paths: [networkImport], patterns: [adapterImports] }],
       "no-restricted-properties": ["error", ...restrictedProperties],
       "no-restricted-syntax": [
         "error",
@@ -113,6 +134,10 @@ module.exports = defineConfig([
           selector:
             "MemberExpression[property.name='now'], :matches(NewExpression, CallExpression)[callee.name=/^(Date|dayjs)$/][arguments.length=0]",
           message: "domain/ reads no clock: pass the time as a parameter.",
+        },
+        {
+          selector: "CallExpression[callee.name=/^set(Timeout|Interval)$/]",
+          message: "domain/ starts no timer: dispatch a tick from a service.",
         },
       ],
     },
