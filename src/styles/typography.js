@@ -21,6 +21,9 @@ const NARROW_SIZES = {
   body: { fontSize: 15, lineHeight: 21 },
 };
 
+/** The scale limit for text in bars that do not scroll, which must leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.5;
+
 const ARABIC_LINE_HEIGHT_FACTOR = 1.2;
 
 /** Returns the font style of `presetName` in the script of `language`. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/styles/theme";
+import { MAX_BAR_FONT_SCALE } from "@/styles/typography";
 
 import Icon from "./Icon";
 import { TONES } from "./tones";
@@ -25,7 +26,13 @@ export default function Banner({ message, announcement = message, tone = "info",
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={TONE_ICONS[tone]} color={foreground} />
-      <Typography preset="captionStrong" color={foreground} role="alert" style={styles.message}>
+      <Typography
+        preset="captionStrong"
+        color={foreground}
+        role="alert"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Typography>
       {action && (

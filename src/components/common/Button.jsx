@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { BUTTON_HEIGHT, RADIUS, SPACING } from "@/constants/sizes";
 import { useColors } from "@/styles/theme";
+import { MAX_BAR_FONT_SCALE } from "@/styles/typography";
 
 import Icon from "./Icon";
 import { TONES } from "./tones";
@@ -39,7 +40,12 @@ export default function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon name={icon} size={18} color={foreground} />}
-      <Typography preset="label" color={foreground} isCentered maxFontSizeMultiplier={1.5}>
+      <Typography
+        preset="label"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </Typography>
     </Touchable>

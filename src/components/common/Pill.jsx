@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { useColors } from "@/styles/theme";
+import { MAX_BAR_FONT_SCALE } from "@/styles/typography";
 
 import Icon from "./Icon";
 import { TONES } from "./tones";
@@ -14,7 +15,12 @@ export default function Pill({ label, icon, tone = "info", style }) {
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Typography preset="captionStrong" color={foreground} isTabular>
+      <Typography
+        preset="captionStrong"
+        color={foreground}
+        isTabular
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </Typography>
     </View>

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { createThemedStyles } from "@/styles/theme";
+import { MAX_BAR_FONT_SCALE } from "@/styles/typography";
 import { joinLabel } from "@/utils/joinLabel";
 
 import Icon from "./Icon";
@@ -30,7 +31,12 @@ export default function SegmentedControl({ label, options, selectedValue, onSele
             onPress={() => onSelect(option.value)}
           >
             {icon && <Icon name={icon} size={option.isLocked ? 13 : 16} color={color} />}
-            <Typography preset="control" color={color} isCentered maxFontSizeMultiplier={1.5}>
+            <Typography
+              preset="control"
+              color={color}
+              isCentered
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {option.label}
             </Typography>
           </Touchable>
