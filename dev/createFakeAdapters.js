@@ -1,4 +1,7 @@
+import { createFakeAppState } from "./fakeAppState";
+import { createFakeBackgroundTask } from "./fakeBackgroundTask";
 import { createFakeBilling } from "./fakeBilling";
+import { createFakeCallState } from "./fakeCallState";
 import { createFakeCloudSync } from "./fakeCloudSync";
 import { createFakeCuePlayer } from "./fakeCuePlayer";
 import { createFakeDateTimePicker } from "./fakeDateTimePicker";
@@ -6,13 +9,8 @@ import { createFakeDepthPose } from "./fakeDepthPose";
 import { createFakeFileSharing } from "./fakeFileSharing";
 import { createFakeHeadMotion } from "./fakeHeadMotion";
 import { createFakeHealth } from "./fakeHealth";
+import { createFakeKeepAwake } from "./fakeKeepAwake";
 import { createFakeLiveActivity } from "./fakeLiveActivity";
-import {
-  createFakeAppState,
-  createFakeBackgroundTask,
-  createFakeCallState,
-  createFakeKeepAwake,
-} from "./fakePhoneState";
 import { createFakeStorage } from "./fakeStorage";
 import { createFakeSystem } from "./fakeSystem";
 

@@ -1,7 +1,8 @@
 import { getSum } from "@/utils/statistics";
 
 import { generateSampleHistory, HEAVY_USE, loadSampleHistory } from "./sampleHistory";
-import { installFakeClock, launchServices } from "../tests/support/launchServices";
+import { installFakeClock } from "../tests/support/fakeClock";
+import { launchServices } from "../tests/support/launchServices";
 
 const END_OF_DAY_MS = new Date(2027, 0, 8, 23, 59).getTime();
 

@@ -20,7 +20,6 @@ jest.mock("@notifee/react-native", () => {
     },
   };
 });
-jest.useFakeTimers();
 
 const NOTIFICATION_TEXT = { title: "Title", body: "Body", channelName: "Channel" };
 
@@ -45,7 +44,6 @@ let backgroundTask;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.clearAllTimers();
   nativeCalls = mockNativeCalls();
   backgroundTask = createBackgroundTask();
 });

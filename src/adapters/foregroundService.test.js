@@ -13,7 +13,6 @@ const nativeModule = {
 };
 NativeModules.NotifeeApiModule = nativeModule;
 jest.replaceProperty(Platform, "OS", "android");
-jest.useFakeTimers();
 
 const NOTIFICATION_TEXT = {
   title: "Check-in running",

@@ -5,7 +5,6 @@ import { createHeadMotion } from "./headMotion";
 import { createNativeModuleMock } from "../../tests/support/createNativeModuleMock";
 
 jest.mock("expo", () => ({ requireNativeModule: jest.fn() }));
-jest.useFakeTimers();
 
 const PITCH_RAD = -Math.PI / 12;
 

@@ -4,13 +4,11 @@ import { createSilentAudioLoop } from "./silentAudioLoop";
 import { createAudioPlayerMock } from "../../tests/support/createAudioPlayerMock";
 
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
-jest.useFakeTimers();
 
 let player;
 let silentAudioLoop;
 
 beforeEach(async () => {
-  jest.clearAllTimers();
   player = createAudioPlayerMock();
   createAudioPlayer.mockReturnValue(player);
   silentAudioLoop = createSilentAudioLoop();

@@ -1,6 +1,6 @@
 import { createRepositories } from "./createRepositories";
 import { createMemoryStorage } from "../../dev/fakeStorage";
-import { listAllRecords, MOVED_PAIN_ENTRY, PAIN_ENTRY } from "../../tests/support/syncDevices";
+import { listAllRecords, MOVED_PAIN_ENTRY, PAIN_ENTRY } from "../../tests/support/historyRecords";
 
 const SLOW_CLOCK_TIME = "2020-01-01T00:00:00.000Z";
 

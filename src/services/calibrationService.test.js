@@ -1,16 +1,16 @@
+import { installFakeClock } from "../../tests/support/fakeClock";
 import {
   calibrateMode,
-  installFakeClock,
-  launchServices,
+  launchCalibratedApp,
+  relaunchApp,
 } from "../../tests/support/launchServices";
 
 installFakeClock();
 
-const listCurrent = ({ services }) => services.calibrations.store.getState().current;
+const listCalibrations = ({ services }) => services.calibrations.store.getState().current;
 
 async function launchWithBothEarbuds() {
-  const app = await launchServices();
-  await calibrateMode(app, "earbud");
+  const app = await launchCalibratedApp();
   app.adapters.headMotion.setEarbudSide("left");
   await calibrateMode(app, "earbud");
   return app;
@@ -21,7 +21,7 @@ test("keeps one active calibration for each mode", async () => {
 
   await calibrateMode(app, "camera");
 
-  expect(listCurrent(app)).toMatchObject([
+  expect(listCalibrations(app)).toMatchObject([
     { earbudSide: "right", active: false },
     { earbudSide: "left", active: true },
     { mode: "camera", active: true },
@@ -33,15 +33,14 @@ test("applies a new threshold to both earbuds", async () => {
 
   await app.services.calibrations.setThreshold("earbud", 20);
 
-  expect(listCurrent(app)).toMatchObject([
+  expect(listCalibrations(app)).toMatchObject([
     { earbudSide: "right", thresholdDeg: 20, active: false },
     { earbudSide: "left", thresholdDeg: 20, active: true },
   ]);
 });
 
 test("keeps the previous calibration when the threshold changes", async () => {
-  const app = await launchServices();
-  await calibrateMode(app, "earbud");
+  const app = await launchCalibratedApp();
 
   await app.services.calibrations.setThreshold("earbud", 20);
 
@@ -50,10 +49,9 @@ test("keeps the previous calibration when the threshold changes", async () => {
 });
 
 test("reads a desk calibration back unchanged after a restart", async () => {
-  const app = await launchServices();
-  await calibrateMode(app, "camera");
+  const app = await launchCalibratedApp({ mode: "camera" });
 
-  const restartedApp = await launchServices({ storage: app.adapters.storage });
+  const restartedApp = await relaunchApp(app);
 
-  expect(listCurrent(restartedApp)).toEqual(JSON.parse(JSON.stringify(listCurrent(app))));
+  expect(listCalibrations(restartedApp)).toEqual(JSON.parse(JSON.stringify(listCalibrations(app))));
 });

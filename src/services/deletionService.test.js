@@ -1,23 +1,18 @@
 import { createFakeCloudSync } from "../../dev/fakeCloudSync";
+import { advanceClock, installFakeClock } from "../../tests/support/fakeClock";
 import {
   createFaultyStorage,
   runWithFaultAtEveryWrite,
   STORAGE_FAULTS,
 } from "../../tests/support/faultyStorage";
-import {
-  advanceClock,
-  beginSession,
-  calibrateMode,
-  installFakeClock,
-  launchServices,
-} from "../../tests/support/launchServices";
-import { generateHeavyHistory } from "../../tests/support/syncDevices";
+import { generateHeavyHistory } from "../../tests/support/historyRecords";
+import { launchCalibratedApp, launchServices } from "../../tests/support/launchServices";
+import { beginSession } from "../../tests/support/sessionDriver";
 
 installFakeClock();
 
-async function launchUsedApp(adapterOverrides) {
-  const app = await launchServices(adapterOverrides);
-  await calibrateMode(app, "earbud");
+async function launchWithSyncedData(adapters) {
+  const app = await launchCalibratedApp({ adapters });
   await app.services.history.importRecords(generateHeavyHistory(1));
   await app.adapters.storage.setItem("quarantine/painEntries/2026-12", "{unreadable");
   await app.services.sync.turnOn();
@@ -26,7 +21,7 @@ async function launchUsedApp(adapterOverrides) {
 }
 
 test("removes history, settings, sync state and quarantined records", async () => {
-  const { adapters, services } = await launchUsedApp();
+  const { adapters, services } = await launchWithSyncedData();
 
   await services.deletion.deleteAllData();
 
@@ -34,7 +29,7 @@ test("removes history, settings, sync state and quarantined records", async () =
 });
 
 test("returns the services to their first-launch state", async () => {
-  const { services } = await launchUsedApp();
+  const { services } = await launchWithSyncedData();
 
   await services.deletion.deleteAllData();
 
@@ -47,7 +42,7 @@ test("returns the services to their first-launch state", async () => {
 });
 
 test("keeps the cached entitlement", async () => {
-  const { adapters, services } = await launchUsedApp();
+  const { adapters, services } = await launchWithSyncedData();
   adapters.billing.grantProduct("lifetime");
 
   await services.deletion.deleteAllData();
@@ -56,7 +51,7 @@ test("keeps the cached entitlement", async () => {
 });
 
 test("keeps the usage of today only", async () => {
-  const { adapters, services } = await launchUsedApp();
+  const { adapters, services } = await launchWithSyncedData();
   await services.allowance.recordCheckIn("2027-01-07");
   await services.allowance.recordCheckIn("2027-01-08");
 
@@ -68,7 +63,7 @@ test("keeps the usage of today only", async () => {
 });
 
 test("keeps the cloud copy", async () => {
-  const { adapters, services } = await launchUsedApp();
+  const { adapters, services } = await launchWithSyncedData();
 
   await services.deletion.deleteAllData();
   await advanceClock(600);
@@ -77,7 +72,7 @@ test("keeps the cloud copy", async () => {
 });
 
 test("removes exported files", async () => {
-  const { adapters, services } = await launchUsedApp();
+  const { adapters, services } = await launchWithSyncedData();
   adapters.fileSharing.cachedFiles.set("history.csv", "id");
 
   await services.deletion.deleteAllData();
@@ -86,7 +81,7 @@ test("removes exported files", async () => {
 });
 
 test("leaves nothing of a session that was running", async () => {
-  const app = await launchUsedApp();
+  const app = await launchWithSyncedData();
   await beginSession(app);
   await advanceClock(8);
 
@@ -98,7 +93,7 @@ test("leaves nothing of a session that was running", async () => {
 
 test("leaves nothing of a download that was in flight", async () => {
   const cloudSync = createFakeCloudSync();
-  await launchUsedApp({ cloudSync });
+  await launchWithSyncedData({ cloudSync });
   const { adapters, services } = await launchServices({ cloudSync });
   await services.sync.turnOn();
   cloudSync.setDelay(5000);
@@ -111,7 +106,7 @@ test("leaves nothing of a download that was in flight", async () => {
 });
 
 test("works while storage is full, and discards the writes that were waiting", async () => {
-  const { adapters, services } = await launchUsedApp();
+  const { adapters, services } = await launchWithSyncedData();
   adapters.storage.setFull(true);
   await services.history.importRecords(generateHeavyHistory(2));
 
@@ -126,7 +121,7 @@ test.each(STORAGE_FAULTS)("deletes everything or nothing after a %s at any write
   runWithFaultAtEveryWrite(fault, async (storage, injectFault) => {
     const readHistoryValues = () =>
       [...storage.values].filter(([key]) => !/^(sync|settings)/.test(key));
-    const { services } = await launchUsedApp({ storage });
+    const { services } = await launchWithSyncedData({ storage });
     const initialValues = readHistoryValues();
 
     injectFault();

@@ -1,5 +1,6 @@
 import { createFakeBilling } from "../../dev/fakeBilling";
-import { advanceClock, installFakeClock, launchServices } from "../../tests/support/launchServices";
+import { advanceClock, installFakeClock } from "../../tests/support/fakeClock";
+import { enterForeground, launchServices, relaunchApp } from "../../tests/support/launchServices";
 
 const DAY_SEC = 86_400;
 
@@ -19,20 +20,6 @@ async function grantThenDisconnect(productId) {
   await advanceClock(0);
 }
 
-async function relaunchApp(billing = app.adapters.billing) {
-  await advanceClock(0);
-  // Clearing the old launch's timers also resets the fake clock.
-  const nowMs = Date.now();
-  jest.clearAllTimers();
-  jest.setSystemTime(nowMs);
-  app = await launchServices({ storage: app.adapters.storage, billing });
-}
-
-async function enterForeground() {
-  app.adapters.appState.enterForeground();
-  await advanceClock(0);
-}
-
 beforeEach(async () => {
   app = await launchServices();
 });
@@ -45,7 +32,7 @@ describe("with a reachable store", () => {
   test("finds an earlier purchase at launch", async () => {
     app.adapters.billing.setOwnedProduct("annual");
 
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(isPaid()).toBe(true);
   });
@@ -65,7 +52,7 @@ describe("with a reachable store", () => {
     app.adapters.billing.grantProduct("weekly");
     app.adapters.billing.setOwnedProduct(null);
 
-    await triggerCheck();
+    await triggerCheck(app);
 
     expect(isPaid()).toBe(false);
   });
@@ -93,8 +80,10 @@ describe("with a reachable store", () => {
 describe("with an unreachable store", () => {
   test("starts from the cache without waiting for the store", async () => {
     app.adapters.billing.grantProduct("annual");
+    await advanceClock(0);
+    const billing = { ...createFakeBilling(), getEntitlement: () => new Promise(() => {}) };
 
-    await relaunchApp({ ...createFakeBilling(), getEntitlement: () => new Promise(() => {}) });
+    app = await relaunchApp(app, { billing });
 
     expect(app.services.startup.store.getState().status).toBe("ready");
     expect(isPaid()).toBe(true);
@@ -113,7 +102,7 @@ describe("with an unreachable store", () => {
     await grantThenDisconnect("annual");
 
     shiftClock(7);
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(isPaid()).toBe(false);
   });
@@ -121,7 +110,7 @@ describe("with an unreachable store", () => {
   test("unlocks again at the next successful check", async () => {
     await grantThenDisconnect("annual");
     shiftClock(8);
-    await enterForeground();
+    await enterForeground(app);
 
     app.adapters.billing.setOffline(false);
     await advanceClock(60);
@@ -133,7 +122,7 @@ describe("with an unreachable store", () => {
     await grantThenDisconnect("lifetime");
 
     shiftClock(3650);
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(isPaid()).toBe(true);
   });
@@ -143,10 +132,10 @@ describe("with a clock that is set backwards", () => {
   test("stays locked once the trust has expired", async () => {
     await grantThenDisconnect("annual");
     shiftClock(8);
-    await enterForeground();
+    await enterForeground(app);
 
     shiftClock(-7);
-    await relaunchApp();
+    app = await relaunchApp(app);
 
     expect(isPaid()).toBe(false);
   });
@@ -154,10 +143,10 @@ describe("with a clock that is set backwards", () => {
   test("keeps only the trust that remained", async () => {
     await grantThenDisconnect("annual");
     shiftClock(6);
-    await enterForeground();
+    await enterForeground(app);
 
     shiftClock(-30);
-    await relaunchApp();
+    app = await relaunchApp(app);
     expect(isPaid()).toBe(true);
     await advanceClock(DAY_SEC);
     expect(isPaid()).toBe(false);

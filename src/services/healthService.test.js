@@ -1,51 +1,28 @@
 import { createFakeHealth } from "../../dev/fakeHealth";
+import { advanceClock, installFakeClock } from "../../tests/support/fakeClock";
 import {
   createFaultyStorage,
   runWithFaultAtEveryWrite,
   STORAGE_FAULTS,
 } from "../../tests/support/faultyStorage";
 import {
-  advanceClock,
-  beginSession,
-  calibrateMode,
-  installFakeClock,
+  enterForeground,
+  getNoticeKey,
+  launchCalibratedApp,
   launchServices,
+  relaunchApp,
 } from "../../tests/support/launchServices";
+import { beginSession, runSession, stopSession } from "../../tests/support/sessionDriver";
 
 installFakeClock();
 
 const createPendingPromise = () => new Promise(() => {});
 const isEnabled = ({ services }) => services.settings.store.getState().healthEnabled;
-const getNoticeKey = ({ services }) => services.notices.store.getState().notice?.messageKey;
-
-async function launchCalibratedApp(adapters) {
-  const app = await launchServices(adapters);
-  await calibrateMode(app, "earbud");
-  app.adapters.billing.grantProduct("annual");
-  return app;
-}
 
 async function launchLoggingApp(adapters) {
-  const app = await launchCalibratedApp(adapters);
+  const app = await launchCalibratedApp({ isPaid: true, adapters });
   await app.services.health.enableLogging();
   return app;
-}
-
-function relaunchApp({ adapters: { storage, health } }) {
-  jest.clearAllTimers();
-  return launchServices({ storage, health });
-}
-
-async function stopSession({ services }) {
-  await services.session.stop();
-  await advanceClock(0);
-  return services.session.store.getState().savedSession;
-}
-
-async function runSession(app, durationSec) {
-  await beginSession(app);
-  await advanceClock(durationSec);
-  return stopSession(app);
 }
 
 async function launchWithQueuedSession() {
@@ -54,11 +31,6 @@ async function launchWithQueuedSession() {
   await runSession(app, 60);
   app.adapters.health.setFailing(false);
   return app;
-}
-
-async function enterForeground({ adapters }) {
-  adapters.appState.enterForeground();
-  await advanceClock(0);
 }
 
 describe("writing", () => {
@@ -79,12 +51,12 @@ describe("writing", () => {
   test.each([
     [59, 0],
     [60, 1],
-  ])("a session of %i s held tall gives %i records", async (durationSec, recordCount) => {
+  ])("a session of %i s held tall gives %i records", async (durationSec, expectedCount) => {
     const app = await launchLoggingApp();
 
     await runSession(app, durationSec);
 
-    expect(app.adapters.health.listRecords()).toHaveLength(recordCount);
+    expect(app.adapters.health.listRecords()).toHaveLength(expectedCount);
   });
 
   test("sets healthWritten on the stored session", async () => {
@@ -249,9 +221,7 @@ describe("duplicates", () => {
       app.services.session.stop();
       await advanceClock(1);
 
-      await relaunchApp({
-        adapters: { ...app.adapters, storage: createFaultyStorage(storage.values) },
-      });
+      await relaunchApp(app, { storage: createFaultyStorage(storage.values) });
 
       expect(app.adapters.health.listRecords()).toHaveLength(1);
     }),

@@ -1,13 +1,9 @@
 /** @jest-environment <rootDir>/tests/support/TimeZoneEnvironment.js */
 import { loadSampleHistory } from "../../dev/sampleHistory";
+import { installFakeClock } from "../../tests/support/fakeClock";
 import { createSessionOn, storeHistory } from "../../tests/support/historyRecords";
-import {
-  advanceClock,
-  beginSession,
-  calibrateMode,
-  installFakeClock,
-  launchServices,
-} from "../../tests/support/launchServices";
+import { launchCalibratedApp, launchServices } from "../../tests/support/launchServices";
+import { runSession } from "../../tests/support/sessionDriver";
 
 const { setTimeZone } = globalThis;
 
@@ -15,13 +11,9 @@ installFakeClock();
 
 /** Runs an upright session of 60 s that starts about 3 s after `instant`. */
 async function recordSessionAt(instant) {
-  const app = await launchServices();
-  await calibrateMode(app, "earbud");
+  const app = await launchCalibratedApp();
   jest.setSystemTime(new Date(instant));
-  await beginSession(app);
-  await advanceClock(60);
-  app.services.session.stop();
-  await advanceClock(0);
+  await runSession(app, 60);
   return app;
 }
 

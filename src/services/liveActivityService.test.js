@@ -1,34 +1,19 @@
 import { createFakeLiveActivity } from "../../dev/fakeLiveActivity";
-import {
-  advanceClock,
-  beginSession,
-  calibrateMode,
-  installFakeClock,
-  launchServices,
-} from "../../tests/support/launchServices";
+import { advanceClock, installFakeClock } from "../../tests/support/fakeClock";
+import { launchCalibratedApp, relaunchApp } from "../../tests/support/launchServices";
+import { launchRunningSession } from "../../tests/support/sessionDriver";
 
 installFakeClock();
 
 const getActivity = ({ adapters }) => adapters.liveActivity.store.getState().activity;
 const getContent = (app) => getActivity(app).content;
 
-async function launchCalibratedApp({ mode = "earbud", isPaid = true, adapters } = {}) {
-  const app = await launchServices(adapters);
-  await calibrateMode(app, mode);
-  if (isPaid) app.adapters.billing.grantProduct("annual");
-  return app;
-}
-
 /** Returns an app whose session has just passed the neutral check, 3 s after the Start tap. */
-async function launchIntoSession(options) {
-  const app = await launchCalibratedApp(options);
-  await beginSession(app, options?.mode);
-  return app;
-}
+const launchPaidSession = (options) => launchRunningSession({ isPaid: true, ...options });
 
 describe("starting", () => {
   test("starts at the Start tap, with the timer stopped", async () => {
-    const app = await launchCalibratedApp();
+    const app = await launchCalibratedApp({ isPaid: true });
 
     app.services.session.start("earbud");
 
@@ -40,7 +25,7 @@ describe("starting", () => {
     ["in desk mode", { mode: "camera" }],
     ["on Android", { adapters: { liveActivity: createFakeLiveActivity({ isSupported: false }) } }],
   ])("does not start %s", async (_, options) => {
-    const app = await launchIntoSession(options);
+    const app = await launchPaidSession(options);
 
     await advanceClock(10);
 
@@ -48,7 +33,7 @@ describe("starting", () => {
   });
 
   test("continues when the subscription lapses during the session", async () => {
-    const app = await launchIntoSession();
+    const app = await launchPaidSession();
 
     app.adapters.billing.revokeProduct();
     await advanceClock(10);
@@ -59,7 +44,7 @@ describe("starting", () => {
 
 describe("content", () => {
   test("shows Drifting and a held-tall time that has stopped", async () => {
-    const app = await launchIntoSession();
+    const app = await launchPaidSession();
     await advanceClock(60);
 
     app.adapters.headMotion.setPitch(20);
@@ -69,7 +54,7 @@ describe("content", () => {
   });
 
   test("sends one update in 5 s, however often the posture changes", async () => {
-    const app = await launchIntoSession();
+    const app = await launchPaidSession();
     const updateTimesMs = [];
     app.adapters.liveActivity.store.subscribe(() => updateTimesMs.push(Date.now()));
 
@@ -85,7 +70,7 @@ describe("content", () => {
   test.each([20, 21, 22, 23, 24])(
     "has stopped the timer when a disconnection at %i s pauses the session",
     async (disconnectAtSec) => {
-      const app = await launchIntoSession();
+      const app = await launchPaidSession();
       await advanceClock(disconnectAtSec);
 
       app.adapters.headMotion.setConnected(false);
@@ -96,7 +81,7 @@ describe("content", () => {
   );
 
   test("shows Paused with the elapsed time at the last sample", async () => {
-    const app = await launchIntoSession();
+    const app = await launchPaidSession();
     await advanceClock(20.5);
 
     app.adapters.headMotion.setConnected(false);
@@ -106,7 +91,7 @@ describe("content", () => {
   });
 
   test("leaves a pause out of the timer", async () => {
-    const app = await launchIntoSession();
+    const app = await launchPaidSession();
     app.adapters.headMotion.setConnected(false);
     await advanceClock(30);
 
@@ -118,7 +103,7 @@ describe("content", () => {
   });
 
   test("stops the timer during a recalibration", async () => {
-    const app = await launchIntoSession();
+    const app = await launchPaidSession();
 
     app.services.session.recalibrate();
     await advanceClock(5);
@@ -130,7 +115,7 @@ describe("content", () => {
   });
 
   test("becomes stale 15 s after the last update that arrived", async () => {
-    const app = await launchCalibratedApp();
+    const app = await launchCalibratedApp({ isPaid: true });
     app.services.session.start("earbud");
 
     await advanceClock(10);
@@ -139,7 +124,7 @@ describe("content", () => {
   });
 
   test("names no posture when stale, and dates the held-tall time", async () => {
-    const app = await launchIntoSession();
+    const app = await launchPaidSession();
 
     await advanceClock(120);
 
@@ -157,7 +142,7 @@ describe("ending", () => {
     ["a phone call", ({ adapters }) => adapters.callState.answerCall()],
     ["the loss of the sensor", ({ adapters }) => adapters.headMotion.setConnected(false)],
   ])("ends after %s", async (_, endSession) => {
-    const app = await launchIntoSession();
+    const app = await launchPaidSession();
 
     endSession(app);
     await advanceClock(61);
@@ -166,7 +151,7 @@ describe("ending", () => {
   });
 
   test("ends when the neutral check is cancelled", async () => {
-    const app = await launchCalibratedApp();
+    const app = await launchCalibratedApp({ isPaid: true });
     app.services.session.start("earbud");
 
     await app.services.session.stop();
@@ -175,7 +160,7 @@ describe("ending", () => {
   });
 
   test("sends no update after the end", async () => {
-    const app = await launchIntoSession();
+    const app = await launchPaidSession();
     const update = jest.spyOn(app.adapters.liveActivity, "update");
 
     await app.services.session.stop();
@@ -185,10 +170,9 @@ describe("ending", () => {
   });
 
   test("ends the activity of a killed process at launch", async () => {
-    const app = await launchIntoSession();
-    jest.clearAllTimers();
+    const app = await launchPaidSession();
 
-    await launchServices({ liveActivity: app.adapters.liveActivity });
+    await relaunchApp(app);
 
     expect(getActivity(app)).toBeNull();
   });
@@ -197,7 +181,7 @@ describe("ending", () => {
 test.each(["start", "update", "endAll"])("the session is saved when %s rejects", async (method) => {
   const liveActivity = createFakeLiveActivity();
   jest.spyOn(liveActivity, method).mockRejectedValue(new Error("ActivityKit failure"));
-  const { services } = await launchIntoSession({ adapters: { liveActivity } });
+  const { services } = await launchPaidSession({ adapters: { liveActivity } });
 
   await advanceClock(30);
   await services.session.stop();

@@ -1,5 +1,5 @@
 import { createLocaleService } from "./localeService";
-import { createFakeAppState } from "../../dev/fakePhoneState";
+import { createFakeAppState } from "../../dev/fakeAppState";
 import { createFakeSystem } from "../../dev/fakeSystem";
 
 function createLocale(...languageTags) {

@@ -1,5 +1,6 @@
-import { installFakeClock, launchServices } from "../../tests/support/launchServices";
-import { savePainEntry } from "../../tests/support/savePainEntry";
+import { installFakeClock } from "../../tests/support/fakeClock";
+import { savePainEntry } from "../../tests/support/historyRecords";
+import { launchServices } from "../../tests/support/launchServices";
 
 installFakeClock();
 

@@ -1,18 +1,11 @@
-import {
-  advanceClock,
-  beginSession,
-  calibrateMode,
-  installFakeClock,
-  launchServices,
-} from "../../tests/support/launchServices";
+import { advanceClock, installFakeClock } from "../../tests/support/fakeClock";
+import { getNoticeKey, launchServices } from "../../tests/support/launchServices";
 
 installFakeClock();
 
 let app;
 let billing;
 let entitlement;
-
-const getNoticeKey = () => app.services.notices.store.getState().notice?.messageKey;
 
 async function purchaseAnnual() {
   const resultPromise = entitlement.purchaseProduct("annual");
@@ -57,7 +50,7 @@ test("clears the notice of a refusal when the next attempt succeeds", async () =
   billing.setPurchaseErrorCode(null);
 
   expect(await purchaseAnnual()).toBe(true);
-  expect(getNoticeKey()).toBeUndefined();
+  expect(getNoticeKey(app)).toBeUndefined();
 });
 
 test("announces the approval of a pending purchase", async () => {
@@ -67,7 +60,7 @@ test("announces the approval of a pending purchase", async () => {
   billing.approvePurchase();
 
   expect(entitlement.store.getState()).toMatchObject({ isPaid: true, pendingProductId: null });
-  expect(getNoticeKey()).toBe("billing.notices.approved");
+  expect(getNoticeKey(app)).toBe("billing.notices.approved");
 });
 
 test("keeps access when a restore fails", async () => {
@@ -76,7 +69,7 @@ test("keeps access when a restore fails", async () => {
 
   await restorePurchases();
 
-  expect(getNoticeKey()).toBe("billing.notices.restoreFailed");
+  expect(getNoticeKey(app)).toBe("billing.notices.restoreFailed");
   expect(entitlement.store.getState().isPaid).toBe(true);
 });
 
@@ -94,16 +87,5 @@ test("reports a subscription page that cannot be opened", async () => {
 
   await entitlement.openSubscriptionSettings();
 
-  expect(getNoticeKey()).toBe("billing.notices.manageFailed");
-});
-
-test("does not shorten a running session when the purchase lapses", async () => {
-  await calibrateMode(app, "earbud");
-  await purchaseAnnual();
-  await beginSession(app);
-
-  billing.revokeProduct();
-  await advanceClock(310);
-
-  expect(app.services.session.store.getState().phase).toBe("running");
+  expect(getNoticeKey(app)).toBe("billing.notices.manageFailed");
 });

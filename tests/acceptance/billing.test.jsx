@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { createFakeHeadMotion } from "../../dev/fakeHeadMotion";
 import { createFakeLiveActivity } from "../../dev/fakeLiveActivity";
 import {
   advanceTime,
   applyChange,
+  pressButtonTwice,
   pressControl,
   renderCalibratedApp,
   startCheckIn,
@@ -172,12 +173,8 @@ describe("a purchase", () => {
   test("starts once on a double tap", async () => {
     const { adapters } = await renderWithStore("/paywall");
     jest.spyOn(adapters.billing, "purchase");
-    const button = screen.getByRole("button", { name: "Start free trial" });
 
-    await applyChange(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await pressButtonTwice("Start free trial");
 
     expect(screen.getByRole("button", { name: "Waiting for the store" })).toBeDisabled();
     expect(adapters.billing.purchase.mock.calls).toEqual([["annual"]]);

@@ -16,7 +16,7 @@ test("check 1: onboarding and an earbud calibration lead to Today with no sessio
   const { adapters } = await renderScreens(await launchServices());
   adapters.headMotion.setPitch(4);
 
-  for (let panel = 0; panel < 4; panel += 1) await pressControl("Continue");
+  for (let index = 0; index < 4; index += 1) await pressControl("Continue");
   await pressControl("Set my position");
   await advanceTime(1);
   await pressControl("I’m ready");
@@ -46,7 +46,7 @@ describe("onboarding", () => {
     headMotion.setStatus("unsupported");
     await renderScreens(await launchServices({ headMotion }));
 
-    for (let panel = 0; panel < 3; panel += 1) await pressControl("Continue");
+    for (let index = 0; index < 3; index += 1) await pressControl("Continue");
 
     expect(screen.getByRole("radio", { name: /^Desk/ })).toBeChecked();
   });

@@ -7,10 +7,8 @@ import { advanceTime, pressControl, renderCalibratedApp } from "../support/rende
 async function openExport({ dayCount = 28 } = {}) {
   const { adapters } = await renderCalibratedApp({
     initialUrl: "/settings",
-    prepare(app) {
-      app.adapters.billing.grantProduct("annual");
-      return loadSampleHistory(app, dayCount);
-    },
+    isPaid: true,
+    prepare: (app) => loadSampleHistory(app, dayCount),
   });
   await pressControl(/^Export/);
   return adapters.fileSharing;

@@ -1,8 +1,8 @@
 import { act, screen } from "expo-router/testing-library";
 
 import { createFakeHealth } from "../../dev/fakeHealth";
-import { advanceClock, beginSession } from "../support/launchServices";
 import { advanceTime, applyChange, pressControl, renderCalibratedApp } from "../support/renderApp";
+import { runSession } from "../support/sessionDriver";
 
 const ROW_NAME = /^Health logging/;
 
@@ -14,11 +14,7 @@ function renderSettings(health = createFakeHealth()) {
 }
 
 async function runCheckIn(app) {
-  await act(async () => {
-    await beginSession(app);
-    await advanceClock(60);
-    await app.services.session.stop();
-  });
+  await act(() => runSession(app, 60));
   await advanceTime(0);
 }
 
@@ -41,13 +37,13 @@ test("check 11: a denial returns the switch to off with a notice, and nothing is
 test.each([
   ["appleHealth", /Privacy & Security/],
   ["healthConnect", /App permissions/],
-])("after a denial by %s, the row says where to allow access", async (provider, remedy) => {
+])("after a denial by %s, the row says where to allow access", async (provider, expectedText) => {
   const { adapters } = await renderSettings(createFakeHealth({ provider }));
   adapters.health.setDenied(true);
 
   await pressSwitch();
 
-  expect(screen.getByText(remedy)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test("with permission, the switch stays on and the next check-in is written", async () => {

@@ -13,14 +13,11 @@ const THREE_DAYS = {
   ],
 };
 
-function renderInsights(history, { range = "twoWeeks", isPaid = false, adapters } = {}) {
+function renderInsights(history, { range = "twoWeeks", ...launchOptions } = {}) {
   return renderCalibratedApp({
     initialUrl: `/insights?range=${range}`,
-    adapters,
-    prepare(app) {
-      if (isPaid) app.adapters.billing.grantProduct("annual");
-      return storeHistory(app, history);
-    },
+    prepare: (app) => storeHistory(app, history),
+    ...launchOptions,
   });
 }
 

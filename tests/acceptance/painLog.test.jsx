@@ -2,19 +2,20 @@ import { router } from "expo-router";
 import { fireEvent, screen } from "expo-router/testing-library";
 import { View } from "react-native";
 
-import { advanceTime, applyChange, pressControl, renderCalibratedApp } from "../support/renderApp";
-import { savePainEntry } from "../support/savePainEntry";
+import { savePainEntry } from "../support/historyRecords";
+import {
+  advanceTime,
+  applyChange,
+  enterText,
+  pressControl,
+  renderCalibratedApp,
+} from "../support/renderApp";
 
 const INTENSITY = "How strong, from 0 to 10?";
 const WEDNESDAY = new Date(2027, 0, 6, 14, 30);
 
 const listEntryLabels = () =>
   screen.queryAllByRole("button", { name: /out of 10/ }).map((row) => row.props.accessibilityLabel);
-
-async function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(0);
-}
 
 function swipeEntry() {
   fireEvent(screen.getByRole("button", { name: /^Neck/ }), "swipeableWillOpen");

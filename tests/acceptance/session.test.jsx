@@ -1,14 +1,16 @@
 import { router } from "expo-router";
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 
 import {
   advanceTime,
   applyChange,
+  pressButtonTwice,
   pressControl,
   renderCalibratedApp,
   startCheckIn,
 } from "../support/renderApp";
+import { listTodaySessions } from "../support/sessionDriver";
 
 async function renderRunningSession(options) {
   const app = await renderCalibratedApp(options);
@@ -16,32 +18,17 @@ async function renderRunningSession(options) {
   return app;
 }
 
-async function listTodaySessions({ history }) {
-  const [total] = await history.listDailyTotals("2027-01-08", 1);
-  return total.sessions;
-}
-
 const listNudges = ({ cuePlayer }) => cuePlayer.tones.filter((tone) => tone.name === "nudge");
 const queryHeading = (name) => screen.queryByRole("heading", { name });
 
-async function pressTwice(name) {
-  const button = screen.getByRole("button", { name });
-  await applyChange(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-}
-
 test("check 2: a free session stops at 5:00 and disables Start until midnight", async () => {
-  const { services } = await renderRunningSession();
+  const app = await renderRunningSession();
 
   await advanceTime(360);
   expect(screen.getByText(/reached the free limit of 5 min/)).toBeOnTheScreen();
   await pressControl("Done");
 
-  expect(await listTodaySessions(services)).toMatchObject([
-    { durationSec: 300, endReason: "limit" },
-  ]);
+  expect(await listTodaySessions(app)).toMatchObject([{ durationSec: 300, endReason: "limit" }]);
   expect(screen.getByRole("button", { name: "Start check-in" })).toBeDisabled();
   expect(screen.getByText("1 of 1 used · 5:00 max")).toBeOnTheScreen();
   expect(screen.getByText("Resets at midnight")).toBeOnTheScreen();
@@ -64,14 +51,14 @@ test("check 3: 15° for 5 s gives one cue that stops on return, and one drift", 
 });
 
 test("check 4: a ±2° oscillation for 60 s is all held tall", async () => {
-  const { adapters, services } = await renderRunningSession();
+  const app = await renderRunningSession();
 
-  adapters.headMotion.oscillatePitch(2);
+  app.adapters.headMotion.oscillatePitch(2);
   await advanceTime(60);
   expect(screen.getByRole("timer", { name: "Held tall for 1 min of 1 min" })).toBeOnTheScreen();
   await pressControl("Stop");
 
-  expect(await listTodaySessions(services)).toMatchObject([{ heldTallSec: 60, driftCount: 0 }]);
+  expect(await listTodaySessions(app)).toMatchObject([{ heldTallSec: 60, driftCount: 0 }]);
 });
 
 test("check 5: a long slump repeats the cue, then faster and louder", async () => {
@@ -88,10 +75,10 @@ test("check 5: a long slump repeats the cue, then faster and louder", async () =
 });
 
 test("check 6: a disconnect pauses at 10 s and saves with sensorLost", async () => {
-  const { adapters, services } = await renderRunningSession();
+  const app = await renderRunningSession();
   await advanceTime(20);
 
-  adapters.headMotion.setConnected(false);
+  app.adapters.headMotion.setConnected(false);
   await advanceTime(9.5);
   expect(queryHeading("Paused")).toBeNull();
   await advanceTime(1);
@@ -99,7 +86,7 @@ test("check 6: a disconnect pauses at 10 s and saves with sensorLost", async () 
   await advanceTime(59.5);
 
   expect(queryHeading("Check-in ended early")).toBeOnTheScreen();
-  expect(await listTodaySessions(services)).toMatchObject([
+  expect(await listTodaySessions(app)).toMatchObject([
     { durationSec: 20, endReason: "sensorLost" },
   ]);
 });
@@ -144,13 +131,13 @@ test("going back keeps the session running", async () => {
 });
 
 test("an answered call ends and saves the session", async () => {
-  const { adapters, services } = await renderRunningSession();
+  const app = await renderRunningSession();
   await advanceTime(30);
 
-  await applyChange(adapters.callState.answerCall);
+  await applyChange(app.adapters.callState.answerCall);
 
   expect(screen.getByText(/A call began/)).toBeOnTheScreen();
-  expect(await listTodaySessions(services)).toMatchObject([{ endReason: "interrupted" }]);
+  expect(await listTodaySessions(app)).toMatchObject([{ endReason: "interrupted" }]);
 });
 
 test("the Summary of a session of 10 s says that it is not counted", async () => {
@@ -176,14 +163,14 @@ test("the Summary of a desk session mentions the shoulders", async () => {
 });
 
 test("double taps on Start and Stop give one session and one Summary", async () => {
-  const { services } = await renderCalibratedApp();
+  const app = await renderCalibratedApp();
 
-  await pressTwice("Start check-in");
+  await pressButtonTwice("Start check-in");
   await advanceTime(20);
-  await pressTwice("Stop");
+  await pressButtonTwice("Stop");
   await pressControl("Done");
 
-  expect(await listTodaySessions(services)).toHaveLength(1);
+  expect(await listTodaySessions(app)).toHaveLength(1);
   expect(screen).toHavePathname("/");
 });
 
@@ -211,7 +198,7 @@ test("a steady session commits at most two renders a second at 25 Hz", async () 
   await advanceTime(2);
   onCommit.mockClear();
 
-  for (let sample = 0; sample < 250; sample += 1) await advanceTime(0.04);
+  for (let index = 0; index < 250; index += 1) await advanceTime(0.04);
 
   expect(onCommit).toHaveBeenCalled();
   expect(onCommit.mock.calls.length).toBeLessThanOrEqual(20);

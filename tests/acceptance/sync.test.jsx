@@ -1,11 +1,12 @@
 import { router } from "expo-router";
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { createFakeCloudSync } from "../../dev/fakeCloudSync";
 import { launchServices } from "../support/launchServices";
 import {
   advanceTime,
   applyChange,
+  enterText,
   pressControl,
   renderCalibratedApp,
   renderScreens,
@@ -34,9 +35,8 @@ describe("check 12", () => {
     adapters.cloudSync.setErrorCode("offline");
     await applyChange(() => router.navigate("/pain"));
     await pressControl("Add entry");
-    fireEvent.changeText(screen.getByLabelText("How strong, from 0 to 10?"), "4");
-    fireEvent.changeText(screen.getByLabelText("Note"), "On the plane");
-    await advanceTime(0);
+    await enterText("How strong, from 0 to 10?", "4");
+    await enterText("Note", "On the plane");
     await pressControl("Save entry");
     await advanceTime(10);
     return adapters;

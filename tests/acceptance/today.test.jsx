@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { createFakeStorage, createMemoryStorage } from "../../dev/fakeStorage";
-import { advanceClock, beginSession, launchServices } from "../support/launchServices";
+import { launchServices } from "../support/launchServices";
 import {
   adjustSlider,
   advanceTime,
@@ -10,12 +10,9 @@ import {
   renderScreens,
   startCheckIn,
 } from "../support/renderApp";
+import { runSession } from "../support/sessionDriver";
 
-async function recordCheckIn(app) {
-  await beginSession(app);
-  await advanceClock(120);
-  await app.services.session.stop();
-}
+const recordCheckIn = (app) => runSession(app, 120);
 
 describe("Today", () => {
   test("opens the Summary of a listed session", async () => {

@@ -35,7 +35,7 @@ test("a fresh install reaches a Summary with a drift, in real time and with no s
   page,
 }) => {
   await page.goto("/");
-  for (let panel = 0; panel < 4; panel += 1) await pressButton(page, "Continue");
+  for (let index = 0; index < 4; index += 1) await pressButton(page, "Continue");
   await pressButton(page, "Set my position");
   await pressButton(page, "I’m ready");
   await pressButton(page, "Save my position");

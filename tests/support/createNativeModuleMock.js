@@ -9,3 +9,7 @@ export function createNativeModuleMock(members = {}) {
     emit: (eventName, event) => emitter.emit(eventName, event),
   };
 }
+
+export function createNativeError(code) {
+  return Object.assign(new Error(`Native error ${code}`), { code });
+}

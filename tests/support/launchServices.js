@@ -1,22 +1,7 @@
 import { createServices } from "@/services/createServices";
 
+import { advanceClock, cancelTimers } from "./fakeClock";
 import { createFakeAdapters } from "../../dev/createFakeAdapters";
-
-/** Friday 8 January 2027, 09:00 local time. */
-export const TEST_START_TIME = new Date(2027, 0, 8, 9);
-
-export function installFakeClock() {
-  beforeEach(() => {
-    jest.useFakeTimers({ now: TEST_START_TIME, doNotFake: ["nextTick", "queueMicrotask"] });
-  });
-  afterEach(() => {
-    jest.clearAllTimers();
-  });
-}
-
-export function advanceClock(durationSec) {
-  return jest.advanceTimersByTimeAsync(durationSec * 1000);
-}
 
 /** Starts the services on fakes, without any screen. Needs the fake clock. */
 export async function launchServices(adapterOverrides) {
@@ -38,12 +23,36 @@ export async function calibrateMode({ adapters, services }, mode) {
   await advanceClock(0);
 }
 
-/** Starts a session and advances to the sample that passes its neutral check. */
-export async function beginSession({ services }, mode = "earbud") {
-  services.session.start(mode);
-  await passNeutralCheck(services.session);
+/**
+ * Launches the app for a user who has finished onboarding and calibrated `mode`. `adapters`
+ * replaces fakes, `isPaid` grants the annual plan, and `prepare(app)` runs last.
+ */
+export async function launchCalibratedApp({
+  mode = "earbud",
+  isPaid = false,
+  adapters,
+  prepare,
+} = {}) {
+  const app = await launchServices(adapters);
+  await calibrateMode(app, mode);
+  if (isPaid) app.adapters.billing.grantProduct("annual");
+  await prepare?.(app);
+  return app;
 }
 
-export async function passNeutralCheck(session) {
-  while (session.store.getState().phase === "neutralCheck") await advanceClock(0.04);
+/** Kills `app` and launches it again with the fakes whose state outlives a process. */
+export function relaunchApp(app, adapterOverrides) {
+  const { billing, cloudSync, health, liveActivity, storage } = app.adapters;
+  cancelTimers();
+  return launchServices({ billing, cloudSync, health, liveActivity, storage, ...adapterOverrides });
+}
+
+export async function enterForeground({ adapters }) {
+  adapters.appState.enterForeground();
+  await advanceClock(0);
+}
+
+/** Returns the message key of the notice that is showing, or undefined. */
+export function getNoticeKey({ services }) {
+  return services.notices.store.getState().notice?.messageKey;
 }

@@ -3,7 +3,9 @@ import { Profiler } from "react";
 
 import AppProviders from "@/components/shell/AppProviders";
 
-import { advanceClock, calibrateMode, launchServices, passNeutralCheck } from "./launchServices";
+import { advanceClock } from "./fakeClock";
+import { launchCalibratedApp } from "./launchServices";
+import { passNeutralCheck } from "./sessionDriver";
 
 /** Advances the fake clock and lets React render. */
 export async function advanceTime(durationSec) {
@@ -28,25 +30,27 @@ export async function renderScreens(app, initialUrl = "/", onCommit = () => {}) 
   return app;
 }
 
-/**
- * Renders the app for a user who has finished onboarding and calibrated `mode`. `adapters`
- * replaces fakes, and `prepare(app)` runs before the first render.
- */
-export async function renderCalibratedApp({
-  mode = "earbud",
-  initialUrl,
-  adapters,
-  prepare,
-  onCommit,
-} = {}) {
-  const app = await launchServices(adapters);
-  await calibrateMode(app, mode);
-  await prepare?.(app);
-  return renderScreens(app, initialUrl, onCommit);
+/** Renders the app that `launchCalibratedApp(launchOptions)` gives. */
+export async function renderCalibratedApp({ initialUrl, onCommit, ...launchOptions } = {}) {
+  return renderScreens(await launchCalibratedApp(launchOptions), initialUrl, onCommit);
 }
 
 export async function pressControl(name, role = "button") {
   fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+/** Presses the button `name` twice without a render in between. */
+export async function pressButtonTwice(name) {
+  const button = screen.getByRole("button", { name });
+  await applyChange(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);
 }
 

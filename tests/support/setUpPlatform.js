@@ -7,7 +7,7 @@ jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
 
-require("./launchServices").installFakeClock();
+require("./fakeClock").installFakeClock();
 
 // By default a query notifies through a timer, which the fake clock would hold back.
 require("@tanstack/react-query").notifyManager.setScheduler((notify) =>

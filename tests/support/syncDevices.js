@@ -1,38 +1,15 @@
 import { createRepositories } from "@/repositories/createRepositories";
+import { createHistoryService } from "@/services/historyService";
 import { createNoticeService } from "@/services/noticeService";
 import { createSettingsService } from "@/services/settingsService";
 import { createSyncService } from "@/services/sync/syncService";
 
+import { advanceClock } from "./fakeClock";
 import { createFaultyStorage } from "./faultyStorage";
-import { advanceClock, TEST_START_TIME } from "./launchServices";
+import { listAllRecords } from "./historyRecords";
+import { createFakeAppState } from "../../dev/fakeAppState";
 import { createFakeCloudSync } from "../../dev/fakeCloudSync";
-import { createFakeAppState } from "../../dev/fakePhoneState";
 import { createFakeSystem } from "../../dev/fakeSystem";
-import { generateSampleHistory, HEAVY_USE } from "../../dev/sampleHistory";
-
-export const PAIN_ENTRY = {
-  id: "pain-1",
-  at: "2027-01-08T08:00:00.000Z",
-  localDate: "2027-01-08",
-  area: "neck",
-  intensity: 4,
-  note: "Private note",
-  updatedAt: "2027-01-08T08:00:00.000Z",
-};
-
-/** PAIN_ENTRY after an edit that moves it to the month before. */
-export const MOVED_PAIN_ENTRY = {
-  ...PAIN_ENTRY,
-  at: "2026-12-30T08:00:00.000Z",
-  localDate: "2026-12-30",
-  updatedAt: "2027-01-08T08:30:00.000Z",
-};
-
-/** Returns `dayCount` whole days of 8 sessions and 2 pain entries, ending yesterday. */
-export function generateHeavyHistory(dayCount) {
-  const nowMs = new Date(TEST_START_TIME).setHours(0) - 1;
-  return generateSampleHistory({ nowMs, dayCount, profile: HEAVY_USE });
-}
 
 /** Starts the sync service and only what it depends on, on one phone. Needs the fake clock. */
 export async function launchDevice(cloud, adapterOverrides) {
@@ -44,13 +21,14 @@ export async function launchDevice(cloud, adapterOverrides) {
     ...adapterOverrides,
   };
   const repositories = createRepositories(adapters.storage);
+  const history = createHistoryService({ repositories });
   const notices = createNoticeService();
   const settings = createSettingsService({ repositories });
   const sync = createSyncService({ adapters, repositories, settings, notices });
   await repositories.open();
   await settings.load();
   await sync.load();
-  return { ...adapters, ...repositories, cloud, notices, settings, sync };
+  return { ...adapters, ...repositories, cloud, history, notices, settings, sync };
 }
 
 export async function launchSyncedDevice(cloud, adapterOverrides) {
@@ -74,19 +52,7 @@ export async function syncDevices(...devices) {
   }
 }
 
-export async function storeHistory(device, { sessions, painEntries }) {
-  await device.sessions.saveMany(sessions);
-  await device.painEntries.saveMany(painEntries);
-}
-
-/** Returns every record of the session or pain entry `repository`, ordered by id. */
-export async function listAllRecords(repository) {
-  const months = await repository.listMonths();
-  const records = (await Promise.all(months.map(repository.listByMonth))).flat();
-  return records.sort((first, second) => first.id.localeCompare(second.id));
-}
-
-/** Returns the history of `device` in the form that `storeHistory` takes. */
+/** Returns the history of `device` in the form that `history.importRecords` takes. */
 export async function readHistory({ sessions, painEntries }) {
   return {
     sessions: await Promise.all((await listAllRecords(sessions)).map(sessions.find)),

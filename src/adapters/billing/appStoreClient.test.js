@@ -1,9 +1,6 @@
 import { createAppStoreClient } from "./appStoreClient";
-import {
-  createNativeError,
-  createStoreKitMock,
-  createTransaction,
-} from "../../../tests/support/createBillingModuleMock";
+import { createStoreKitMock, createTransaction } from "../../../tests/support/billingModuleMocks";
+import { createNativeError } from "../../../tests/support/createNativeModuleMock";
 
 let nativeModule;
 let client;

@@ -5,8 +5,8 @@ import { createBilling } from "./billing";
 import {
   createPlayBillingMock,
   createStoreKitMock,
-} from "../../../tests/support/createBillingModuleMock";
-import { advanceClock } from "../../../tests/support/launchServices";
+} from "../../../tests/support/billingModuleMocks";
+import { advanceClock } from "../../../tests/support/fakeClock";
 
 jest.mock("expo", () => ({ requireNativeModule: jest.fn() }));
 

@@ -1,9 +1,9 @@
 import { createPlayStoreClient } from "./playStoreClient";
 import {
-  createNativeError,
   createPlayBillingMock,
   createPlayPurchase,
-} from "../../../tests/support/createBillingModuleMock";
+} from "../../../tests/support/billingModuleMocks";
+import { createNativeError } from "../../../tests/support/createNativeModuleMock";
 
 const PENDING_PURCHASE = createPlayPurchase("lifetime", {
   purchaseState: 2,

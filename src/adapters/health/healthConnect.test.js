@@ -7,7 +7,7 @@ import {
 } from "react-native-health-connect";
 
 import { createHealthConnect } from "./healthConnect";
-import { createNativeError } from "../../../tests/support/createBillingModuleMock";
+import { createNativeError } from "../../../tests/support/createNativeModuleMock";
 
 jest.mock("react-native-health-connect", () => ({
   ...jest.requireActual("react-native-health-connect"),

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { createRecordStore } from "./recordStore";
 import { createWriteQueue } from "./writeQueue";
 import { createFakeStorage, createMemoryStorage } from "../../../dev/fakeStorage";
-import { advanceClock, installFakeClock } from "../../../tests/support/launchServices";
+import { advanceClock, installFakeClock } from "../../../tests/support/fakeClock";
 
 const schema = z.object({ id: z.number() });
 

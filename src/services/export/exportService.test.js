@@ -1,14 +1,11 @@
 import { createFakeSystem } from "../../../dev/fakeSystem";
+import { advanceClock, installFakeClock } from "../../../tests/support/fakeClock";
 import {
   createPainEntryOn,
   createSessionOn,
   storeHistory,
 } from "../../../tests/support/historyRecords";
-import {
-  advanceClock,
-  installFakeClock,
-  launchServices,
-} from "../../../tests/support/launchServices";
+import { launchServices } from "../../../tests/support/launchServices";
 
 installFakeClock();
 

@@ -1,15 +1,11 @@
+import { advanceClock, cancelTimers, installFakeClock } from "../../../tests/support/fakeClock";
 import {
   createFaultyStorage,
   runWithFaultAtEveryWrite,
   STORAGE_FAULTS,
 } from "../../../tests/support/faultyStorage";
-import {
-  advanceClock,
-  beginSession,
-  calibrateMode,
-  installFakeClock,
-  launchServices,
-} from "../../../tests/support/launchServices";
+import { calibrateMode, launchServices } from "../../../tests/support/launchServices";
+import { beginSession, listTodaySessions } from "../../../tests/support/sessionDriver";
 
 // More drifts than one checkpoint chunk holds.
 const DRIFT_COUNT = 18;
@@ -18,7 +14,7 @@ const DURATION_SEC = DRIFT_COUNT * DRIFT_CYCLE_SEC;
 
 installFakeClock();
 
-async function runSession(storage, injectFault = () => {}) {
+async function launchDriftingSession(storage, injectFault = () => {}) {
   const app = await launchServices({ storage });
   await calibrateMode(app, "camera");
   await beginSession(app, "camera");
@@ -32,17 +28,12 @@ async function runSession(storage, injectFault = () => {}) {
 
 /** Ends the running process and starts a new one on what `storage` holds. */
 function relaunchAfterKill(storage) {
-  jest.clearAllTimers();
+  cancelTimers();
   return launchServices({ storage: createFaultyStorage(storage.values) });
 }
 
-async function listSessions({ services }) {
-  const [total] = await services.history.listDailyTotals("2027-01-08", 1);
-  return total.sessions;
-}
-
 async function expectOneSessionOf(app, durationSec) {
-  const sessions = await listSessions(app);
+  const sessions = await listTodaySessions(app);
   expect(sessions).toHaveLength(1);
   expect(durationSec - sessions[0].durationSec).toBeLessThanOrEqual(5);
   const { driftEvents } = await app.services.history.findSession(sessions[0]);
@@ -51,18 +42,18 @@ async function expectOneSessionOf(app, durationSec) {
 
 test("the launch after a kill saves the session as interrupted", async () => {
   const storage = createFaultyStorage();
-  await runSession(storage);
+  await launchDriftingSession(storage);
 
   const app = await relaunchAfterKill(storage);
 
-  expect(await listSessions(app)).toMatchObject([
+  expect(await listTodaySessions(app)).toMatchObject([
     { endReason: "interrupted", driftCount: 18, durationSec: 126 },
   ]);
 });
 
 test("a saved session leaves no checkpoint behind", async () => {
   const storage = createFaultyStorage();
-  const { services } = await runSession(storage);
+  const { services } = await launchDriftingSession(storage);
 
   await services.session.stop();
 
@@ -75,7 +66,7 @@ describe.each(STORAGE_FAULTS)(
     test("while checkpointing and saving", () =>
       runWithFaultAtEveryWrite(fault, async (storage, injectFault) => {
         const setItem = jest.spyOn(storage, "setItem");
-        const { services } = await runSession(storage, injectFault);
+        const { services } = await launchDriftingSession(storage, injectFault);
         services.session.stop();
         await advanceClock(20);
 
@@ -88,8 +79,8 @@ describe.each(STORAGE_FAULTS)(
 
     test("while recovering", () =>
       runWithFaultAtEveryWrite(fault, async (storage, injectFault) => {
-        await runSession(storage);
-        jest.clearAllTimers();
+        await launchDriftingSession(storage);
+        cancelTimers();
         injectFault();
         await launchServices({ storage });
 

@@ -3,16 +3,14 @@ import fc from "fast-check";
 
 import { createFakeCloud } from "../../../dev/fakeCloudSync";
 import { createSeededRandom } from "../../../dev/seededRandom";
-import {
-  advanceClock,
-  installFakeClock,
-  TEST_START_TIME,
-} from "../../../tests/support/launchServices";
+import { advanceClock, installFakeClock, TEST_START_TIME } from "../../../tests/support/fakeClock";
 import {
   generateHeavyHistory,
-  launchSyncedDevice,
   listAllRecords,
   PAIN_ENTRY,
+} from "../../../tests/support/historyRecords";
+import {
+  launchSyncedDevice,
   readHistory,
   restartDevice,
   syncDevices,

@@ -1,14 +1,10 @@
 import { getSum } from "@/utils/statistics";
 
 import { createFakeCloud } from "../../../dev/fakeCloudSync";
+import { advanceClock, installFakeClock } from "../../../tests/support/fakeClock";
 import { createFaultyStorage } from "../../../tests/support/faultyStorage";
-import { advanceClock, installFakeClock } from "../../../tests/support/launchServices";
-import {
-  generateHeavyHistory,
-  launchDevice,
-  PAIN_ENTRY,
-  storeHistory,
-} from "../../../tests/support/syncDevices";
+import { generateHeavyHistory, PAIN_ENTRY } from "../../../tests/support/historyRecords";
+import { launchDevice } from "../../../tests/support/syncDevices";
 
 installFakeClock();
 
@@ -24,7 +20,7 @@ async function measureTraffic(storage, action) {
 
 async function launchWithHistory(dayCount) {
   const device = await launchDevice(createFakeCloud());
-  await storeHistory(device, generateHeavyHistory(dayCount));
+  await device.history.importRecords(generateHeavyHistory(dayCount));
   return device;
 }
 

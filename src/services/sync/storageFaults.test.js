@@ -1,16 +1,17 @@
 import { createFakeCloud } from "../../../dev/fakeCloudSync";
+import { advanceClock, installFakeClock } from "../../../tests/support/fakeClock";
 import { runWithFaultAtEveryWrite, STORAGE_FAULTS } from "../../../tests/support/faultyStorage";
-import { advanceClock, installFakeClock } from "../../../tests/support/launchServices";
 import {
   generateHeavyHistory,
-  launchDevice,
-  launchSyncedDevice,
   listAllRecords,
   MOVED_PAIN_ENTRY,
   PAIN_ENTRY,
+} from "../../../tests/support/historyRecords";
+import {
+  launchDevice,
+  launchSyncedDevice,
   readHistory,
   restartDevice,
-  storeHistory,
   syncDevices,
 } from "../../../tests/support/syncDevices";
 
@@ -22,22 +23,29 @@ describe.each(STORAGE_FAULTS)("a %s at any storage write", (fault) => {
   test("of a first sync loses and duplicates nothing", () =>
     runWithFaultAtEveryWrite(fault, async (storage, injectFault) => {
       const { sessions, painEntries } = generateHeavyHistory(1);
-      const other = await launchSyncedDevice(createFakeCloud());
-      await storeHistory(other, { sessions: sessions.slice(0, 4), painEntries: [painEntries[0]] });
-      await syncDevices(other);
-      const device = await launchDevice(other.cloud, { storage });
-      await storeHistory(device, { sessions: sessions.slice(4), painEntries: [painEntries[1]] });
+      const otherDevice = await launchSyncedDevice(createFakeCloud());
+      await otherDevice.history.importRecords({
+        sessions: sessions.slice(0, 4),
+        painEntries: [painEntries[0]],
+      });
+      await syncDevices(otherDevice);
+      const device = await launchDevice(otherDevice.cloud, { storage });
+      await device.history.importRecords({
+        sessions: sessions.slice(4),
+        painEntries: [painEntries[1]],
+      });
 
       injectFault();
       device.sync.turnOn();
       await advanceClock(RETRY_TIMEOUT_SEC);
-      const restarted = await restartDevice(device);
-      if (!restarted.settings.store.getState().syncEnabled) await restarted.sync.turnOn();
-      await syncDevices(restarted, other);
+      const restartedDevice = await restartDevice(device);
+      if (!restartedDevice.settings.store.getState().syncEnabled)
+        await restartedDevice.sync.turnOn();
+      await syncDevices(restartedDevice, otherDevice);
 
-      expect(await readHistory(restarted)).toEqual({ sessions, painEntries });
-      expect(await readHistory(other)).toEqual({ sessions, painEntries });
-      expect(other.cloudSync.listTexts()).toHaveLength(4);
+      expect(await readHistory(restartedDevice)).toEqual({ sessions, painEntries });
+      expect(await readHistory(otherDevice)).toEqual({ sessions, painEntries });
+      expect(otherDevice.cloudSync.listTexts()).toHaveLength(4);
     }));
 
   test.each([
@@ -49,10 +57,10 @@ describe.each(STORAGE_FAULTS)("a %s at any storage write", (fault) => {
     ["deleting a pain entry", (entries) => entries.remove(PAIN_ENTRY), []],
   ])("of %s applies it to both phones or to neither", (_, applyChange, changedEntries) =>
     runWithFaultAtEveryWrite(fault, async (storage, injectFault) => {
-      const other = await launchSyncedDevice(createFakeCloud());
-      const device = await launchSyncedDevice(other.cloud, { storage });
+      const otherDevice = await launchSyncedDevice(createFakeCloud());
+      const device = await launchSyncedDevice(otherDevice.cloud, { storage });
       await device.painEntries.save(PAIN_ENTRY);
-      await syncDevices(device, other);
+      await syncDevices(device, otherDevice);
       let expectedEntries = [PAIN_ENTRY];
 
       injectFault();
@@ -60,28 +68,28 @@ describe.each(STORAGE_FAULTS)("a %s at any storage write", (fault) => {
         expectedEntries = changedEntries;
       });
       await advanceClock(RETRY_TIMEOUT_SEC);
-      const restarted = await restartDevice(device);
-      await syncDevices(restarted, other);
+      const restartedDevice = await restartDevice(device);
+      await syncDevices(restartedDevice, otherDevice);
 
-      expect(await listAllRecords(restarted.painEntries)).toEqual(expectedEntries);
-      expect(await listAllRecords(other.painEntries)).toEqual(expectedEntries);
-      expect(other.cloudSync.listTexts()).toHaveLength(1);
+      expect(await listAllRecords(restartedDevice.painEntries)).toEqual(expectedEntries);
+      expect(await listAllRecords(otherDevice.painEntries)).toEqual(expectedEntries);
+      expect(otherDevice.cloudSync.listTexts()).toHaveLength(1);
     }),
   );
 
   test("of downloading a moved pain entry stores it once", () =>
     runWithFaultAtEveryWrite(fault, async (storage, injectFault) => {
-      const other = await launchSyncedDevice(createFakeCloud());
-      const device = await launchSyncedDevice(other.cloud, { storage });
-      await other.painEntries.save(PAIN_ENTRY);
-      await syncDevices(other, device);
-      await other.painEntries.save(MOVED_PAIN_ENTRY, PAIN_ENTRY);
+      const otherDevice = await launchSyncedDevice(createFakeCloud());
+      const device = await launchSyncedDevice(otherDevice.cloud, { storage });
+      await otherDevice.painEntries.save(PAIN_ENTRY);
+      await syncDevices(otherDevice, device);
+      await otherDevice.painEntries.save(MOVED_PAIN_ENTRY, PAIN_ENTRY);
 
       injectFault();
-      await syncDevices(other, device);
-      const restarted = await restartDevice(device);
-      await syncDevices(restarted);
+      await syncDevices(otherDevice, device);
+      const restartedDevice = await restartDevice(device);
+      await syncDevices(restartedDevice);
 
-      expect(await listAllRecords(restarted.painEntries)).toEqual([MOVED_PAIN_ENTRY]);
+      expect(await listAllRecords(restartedDevice.painEntries)).toEqual([MOVED_PAIN_ENTRY]);
     }));
 });

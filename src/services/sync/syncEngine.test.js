@@ -2,27 +2,25 @@ import { MAX_BATCH_LENGTH } from "@/domain/sync/batch";
 
 import { createFakeCloud } from "../../../dev/fakeCloudSync";
 import { createFakeStorage } from "../../../dev/fakeStorage";
-import { advanceClock, installFakeClock } from "../../../tests/support/launchServices";
+import { advanceClock, installFakeClock } from "../../../tests/support/fakeClock";
 import {
   generateHeavyHistory,
-  launchSyncedDevice,
   listAllRecords,
   MOVED_PAIN_ENTRY,
   PAIN_ENTRY,
-  restartDevice,
-  syncDevices,
-} from "../../../tests/support/syncDevices";
+} from "../../../tests/support/historyRecords";
+import { launchSyncedDevice, restartDevice, syncDevices } from "../../../tests/support/syncDevices";
 
 installFakeClock();
 
 const [SESSION_RECORD] = generateHeavyHistory(1).sessions;
 const SYNCED_SESSION = { ...SESSION_RECORD.session, drifts: [] };
 
-let first;
-let second;
+let firstDevice;
+let secondDevice;
 beforeEach(async () => {
-  first = await launchSyncedDevice(createFakeCloud());
-  second = await launchSyncedDevice(first.cloud);
+  firstDevice = await launchSyncedDevice(createFakeCloud());
+  secondDevice = await launchSyncedDevice(firstDevice.cloud);
 });
 
 function encodeSessionBatch(fields) {
@@ -37,51 +35,51 @@ function encodeSessionBatch(fields) {
 
 describe("upload", () => {
   test("follows a save without a request", async () => {
-    await first.painEntries.save(PAIN_ENTRY);
+    await firstDevice.painEntries.save(PAIN_ENTRY);
     await advanceClock(2);
 
-    expect(first.cloudSync.listTexts()).toEqual([expect.stringContaining("Private note")]);
+    expect(firstDevice.cloudSync.listTexts()).toEqual([expect.stringContaining("Private note")]);
   });
 
   test("does not delay a save while the cloud is slow", async () => {
-    first.cloudSync.setDelay(60_000);
-    await syncDevices(first);
+    firstDevice.cloudSync.setDelay(60_000);
+    await syncDevices(firstDevice);
 
-    await first.painEntries.save(PAIN_ENTRY);
+    await firstDevice.painEntries.save(PAIN_ENTRY);
 
-    expect(first.storage.values.get("painEntries/2027-01")).toContain("Private note");
+    expect(firstDevice.storage.values.get("painEntries/2027-01")).toContain("Private note");
   });
 
   test.each(["offline", "notSignedIn", "storageFull"])(
     "resumes after a restart while %s",
     async (code) => {
-      first.cloudSync.setErrorCode(code);
-      await first.painEntries.save(PAIN_ENTRY);
-      await syncDevices(first);
+      firstDevice.cloudSync.setErrorCode(code);
+      await firstDevice.painEntries.save(PAIN_ENTRY);
+      await syncDevices(firstDevice);
 
-      await restartDevice(first);
-      first.cloudSync.setErrorCode(null);
+      await restartDevice(firstDevice);
+      firstDevice.cloudSync.setErrorCode(null);
       await advanceClock(2);
 
-      expect(first.cloudSync.listTexts()).toHaveLength(1);
+      expect(firstDevice.cloudSync.listTexts()).toHaveLength(1);
     },
   );
 
   test("includes an edit that was made while its month was being pushed", async () => {
-    const { push } = first.cloudSync;
-    jest.spyOn(first.cloudSync, "push").mockImplementationOnce(async (texts, connection) => {
-      await first.painEntries.save({ ...PAIN_ENTRY, note: "Edited note" });
+    const { push } = firstDevice.cloudSync;
+    jest.spyOn(firstDevice.cloudSync, "push").mockImplementationOnce(async (texts, connection) => {
+      await firstDevice.painEntries.save({ ...PAIN_ENTRY, note: "Edited note" });
       return push(texts, connection);
     });
 
-    await first.painEntries.save(PAIN_ENTRY);
+    await firstDevice.painEntries.save(PAIN_ENTRY);
     await advanceClock(5);
 
-    expect(first.cloudSync.listTexts()).toEqual([expect.stringContaining("Edited note")]);
+    expect(firstDevice.cloudSync.listTexts()).toEqual([expect.stringContaining("Edited note")]);
   });
 
   test("leaves out a change that has not reached local storage", async () => {
-    const device = await launchSyncedDevice(first.cloud, { storage: createFakeStorage() });
+    const device = await launchSyncedDevice(firstDevice.cloud, { storage: createFakeStorage() });
     device.storage.setFull(true);
 
     await device.painEntries.save(PAIN_ENTRY);
@@ -91,13 +89,13 @@ describe("upload", () => {
   });
 
   test("removes the content of a deleted pain entry from the cloud", async () => {
-    await first.painEntries.save(PAIN_ENTRY);
-    await syncDevices(first, second);
+    await firstDevice.painEntries.save(PAIN_ENTRY);
+    await syncDevices(firstDevice, secondDevice);
 
-    await second.painEntries.remove(PAIN_ENTRY);
-    await syncDevices(second);
+    await secondDevice.painEntries.remove(PAIN_ENTRY);
+    await syncDevices(secondDevice);
 
-    expect(second.cloudSync.listTexts().flatMap((text) => JSON.parse(text).records)).toEqual([
+    expect(secondDevice.cloudSync.listTexts().flatMap((text) => JSON.parse(text).records)).toEqual([
       {
         id: "pain-1",
         updatedAt: expect.any(String),
@@ -110,45 +108,47 @@ describe("upload", () => {
 
 describe("download", () => {
   test("runs when the app returns to the foreground", async () => {
-    first.cloudSync.addBatch(encodeSessionBatch());
+    firstDevice.cloudSync.addBatch(encodeSessionBatch());
 
-    second.appState.enterForeground();
+    secondDevice.appState.enterForeground();
     await advanceClock(1);
 
-    expect(await listAllRecords(second.sessions)).toHaveLength(1);
+    expect(await listAllRecords(secondDevice.sessions)).toHaveLength(1);
   });
 
   test("announces changed history", async () => {
     const onHistoryChanged = jest.fn();
-    second.on("historyChanged", onHistoryChanged);
-    first.cloudSync.addBatch(encodeSessionBatch());
+    secondDevice.on("historyChanged", onHistoryChanged);
+    firstDevice.cloudSync.addBatch(encodeSessionBatch());
 
-    await syncDevices(second, second);
+    await syncDevices(secondDevice, secondDevice);
 
     expect(onHistoryChanged).toHaveBeenCalledTimes(1);
   });
 
   test("moves a pain entry to its new month", async () => {
-    await first.painEntries.save(PAIN_ENTRY);
-    await syncDevices(first, second);
+    await firstDevice.painEntries.save(PAIN_ENTRY);
+    await syncDevices(firstDevice, secondDevice);
 
-    await first.painEntries.save(MOVED_PAIN_ENTRY, PAIN_ENTRY);
-    await syncDevices(first, second);
+    await firstDevice.painEntries.save(MOVED_PAIN_ENTRY, PAIN_ENTRY);
+    await syncDevices(firstDevice, secondDevice);
 
-    expect(await listAllRecords(second.painEntries)).toEqual([MOVED_PAIN_ENTRY]);
+    expect(await listAllRecords(secondDevice.painEntries)).toEqual([MOVED_PAIN_ENTRY]);
   });
 
   test("removes deleted content that another phone uploads late", async () => {
-    await first.painEntries.save(PAIN_ENTRY);
-    await syncDevices(first);
-    const [staleText] = first.cloudSync.listTexts();
-    await first.painEntries.remove(PAIN_ENTRY);
-    await syncDevices(first);
+    await firstDevice.painEntries.save(PAIN_ENTRY);
+    await syncDevices(firstDevice);
+    const [staleText] = firstDevice.cloudSync.listTexts();
+    await firstDevice.painEntries.remove(PAIN_ENTRY);
+    await syncDevices(firstDevice);
 
-    first.cloudSync.addBatch(staleText);
-    await syncDevices(first);
+    firstDevice.cloudSync.addBatch(staleText);
+    await syncDevices(firstDevice);
 
-    expect(first.cloudSync.listTexts()).toEqual([expect.stringContaining('"isDeleted":true')]);
+    expect(firstDevice.cloudSync.listTexts()).toEqual([
+      expect.stringContaining('"isDeleted":true'),
+    ]);
   });
 
   test("stores another phone's calibration as inactive", async () => {
@@ -160,7 +160,7 @@ describe("download", () => {
       noise: 1,
       thresholdDeg: 12,
     };
-    await first.calibrations.addToArchive({
+    await firstDevice.calibrations.addToArchive({
       ...fields,
       capturedAt: at,
       createdAt: at,
@@ -168,9 +168,9 @@ describe("download", () => {
       active: true,
     });
 
-    await syncDevices(first, second);
+    await syncDevices(firstDevice, secondDevice);
 
-    expect(await second.calibrations.replica.listRecords("2027-01")).toMatchObject([
+    expect(await secondDevice.calibrations.replica.listRecords("2027-01")).toMatchObject([
       { ...fields, active: false },
     ]);
   });
@@ -185,49 +185,51 @@ describe("download", () => {
       encodeSessionBatch({ records: [{ ...SYNCED_SESSION, id: "x".repeat(MAX_BATCH_LENGTH) }] }),
     ],
   ])("skips %s and reads the next batch", async (_, text) => {
-    first.cloudSync.addBatch(text);
-    first.cloudSync.addBatch(encodeSessionBatch());
+    firstDevice.cloudSync.addBatch(text);
+    firstDevice.cloudSync.addBatch(encodeSessionBatch());
 
-    await syncDevices(first);
+    await syncDevices(firstDevice);
 
-    expect(await listAllRecords(first.sessions)).toEqual([SESSION_RECORD.session]);
+    expect(await listAllRecords(firstDevice.sessions)).toEqual([SESSION_RECORD.session]);
   });
 
   test("skips an invalid record and keeps the rest of its batch", async () => {
     const invalidSession = { ...SYNCED_SESSION, id: "invalid", durationSec: -1 };
-    first.cloudSync.addBatch(encodeSessionBatch({ records: [invalidSession, SYNCED_SESSION] }));
+    firstDevice.cloudSync.addBatch(
+      encodeSessionBatch({ records: [invalidSession, SYNCED_SESSION] }),
+    );
 
-    await syncDevices(first);
+    await syncDevices(firstDevice);
 
-    expect(await listAllRecords(first.sessions)).toEqual([SESSION_RECORD.session]);
+    expect(await listAllRecords(firstDevice.sessions)).toEqual([SESSION_RECORD.session]);
   });
 
   test("leaves a batch of a newer format in the cloud and asks for an update", async () => {
-    first.cloudSync.addBatch(encodeSessionBatch({ format: 2 }));
+    firstDevice.cloudSync.addBatch(encodeSessionBatch({ format: 2 }));
 
-    await syncDevices(first, first);
+    await syncDevices(firstDevice, firstDevice);
 
-    expect(first.cloudSync.listTexts()).toHaveLength(1);
-    expect(first.sync.store.getState().status).toBe("needsUpdate");
+    expect(firstDevice.cloudSync.listTexts()).toHaveLength(1);
+    expect(firstDevice.sync.store.getState().status).toBe("needsUpdate");
   });
 
   test("starts from the beginning when the cursor is from an earlier format", async () => {
-    first.cloudSync.addBatch(encodeSessionBatch());
-    first.storage.values.set("syncCursor", '{"format":0,"since":"9","hasNewerFormat":true}');
+    firstDevice.cloudSync.addBatch(encodeSessionBatch());
+    firstDevice.storage.values.set("syncCursor", '{"format":0,"since":"9","hasNewerFormat":true}');
 
-    await syncDevices(first);
+    await syncDevices(firstDevice);
 
-    expect(await listAllRecords(first.sessions)).toHaveLength(1);
+    expect(await listAllRecords(firstDevice.sessions)).toHaveLength(1);
   });
 
   test("stores nothing that arrives after sync was turned off", async () => {
-    first.cloudSync.addBatch(encodeSessionBatch());
-    first.cloudSync.setDelay(5000);
-    await syncDevices(first);
+    firstDevice.cloudSync.addBatch(encodeSessionBatch());
+    firstDevice.cloudSync.setDelay(5000);
+    await syncDevices(firstDevice);
 
-    await first.sync.turnOff();
+    await firstDevice.sync.turnOff();
     await advanceClock(10);
 
-    expect(await listAllRecords(first.sessions)).toEqual([]);
+    expect(await listAllRecords(firstDevice.sessions)).toEqual([]);
   });
 });

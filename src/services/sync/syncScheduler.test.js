@@ -1,7 +1,7 @@
 import { SyncError } from "@/domain/sync/syncError";
 
 import { createSyncScheduler } from "./syncScheduler";
-import { advanceClock, installFakeClock } from "../../../tests/support/launchServices";
+import { advanceClock, installFakeClock } from "../../../tests/support/fakeClock";
 
 installFakeClock();
 

@@ -1,14 +1,15 @@
 import { createFakeCloud } from "../../../dev/fakeCloudSync";
-import { advanceClock, installFakeClock } from "../../../tests/support/launchServices";
+import { advanceClock, installFakeClock } from "../../../tests/support/fakeClock";
 import {
   generateHeavyHistory,
-  launchDevice,
-  launchSyncedDevice,
   listAllRecords,
   PAIN_ENTRY,
+} from "../../../tests/support/historyRecords";
+import {
+  launchDevice,
+  launchSyncedDevice,
   readHistory,
   restartDevice,
-  storeHistory,
   syncDevices,
 } from "../../../tests/support/syncDevices";
 
@@ -43,10 +44,10 @@ describe("while sync is off", () => {
 describe("turning sync on", () => {
   test("brings existing history to another phone", async () => {
     const history = generateHeavyHistory(9);
-    const first = await launchDevice(cloud);
-    await storeHistory(first, history);
+    const firstDevice = await launchDevice(cloud);
+    await firstDevice.history.importRecords(history);
 
-    await first.sync.turnOn();
+    await firstDevice.sync.turnOn();
     await advanceClock(2);
 
     expect(await readHistory(await launchSyncedDevice(cloud))).toEqual(history);
@@ -82,7 +83,7 @@ describe("turning sync on", () => {
 
   test("again uploads nothing that the cloud already holds", async () => {
     const device = await launchSyncedDevice(cloud);
-    await storeHistory(device, generateHeavyHistory(1));
+    await device.history.importRecords(generateHeavyHistory(1));
     await syncDevices(device);
     await device.sync.turnOff();
 
@@ -93,17 +94,20 @@ describe("turning sync on", () => {
   });
 
   test("again passes on a deletion that was made while it was off", async () => {
-    const [first, second] = [await launchSyncedDevice(cloud), await launchSyncedDevice(cloud)];
-    await first.painEntries.save(PAIN_ENTRY);
-    await syncDevices(first, second);
-    await first.sync.turnOff();
-    await first.painEntries.remove(PAIN_ENTRY);
+    const [firstDevice, secondDevice] = [
+      await launchSyncedDevice(cloud),
+      await launchSyncedDevice(cloud),
+    ];
+    await firstDevice.painEntries.save(PAIN_ENTRY);
+    await syncDevices(firstDevice, secondDevice);
+    await firstDevice.sync.turnOff();
+    await firstDevice.painEntries.remove(PAIN_ENTRY);
 
-    await first.sync.turnOn();
-    await syncDevices(first, second);
+    await firstDevice.sync.turnOn();
+    await syncDevices(firstDevice, secondDevice);
 
-    expect(await listAllRecords(first.painEntries)).toEqual([]);
-    expect(await listAllRecords(second.painEntries)).toEqual([]);
+    expect(await listAllRecords(firstDevice.painEntries)).toEqual([]);
+    expect(await listAllRecords(secondDevice.painEntries)).toEqual([]);
   });
 });
 
@@ -123,9 +127,9 @@ describe("the cloud copy", () => {
 
   test("can be deleted after sync was turned off and the app restarted", async () => {
     await device.sync.turnOff();
-    const restarted = await restartDevice(device);
+    const restartedDevice = await restartDevice(device);
 
-    await restarted.sync.deleteCloudCopy();
+    await restartedDevice.sync.deleteCloudCopy();
 
     expect(device.cloudSync.listTexts()).toEqual([]);
   });
@@ -170,9 +174,9 @@ describe("the cloud copy", () => {
     device.cloudSync.setErrorCode("accountChanged");
     await syncDevices(device);
 
-    const restarted = await restartDevice(device);
+    const restartedDevice = await restartDevice(device);
 
-    expect(restarted.sync.store.getState()).toEqual({
+    expect(restartedDevice.sync.store.getState()).toEqual({
       status: "off",
       stopReason: "accountChanged",
       hasCloudCopy: true,

@@ -2,10 +2,6 @@ import { createNativeModuleMock } from "./createNativeModuleMock";
 
 const getStoreProductId = (productId) => `app.aplomb.posture.${productId}`;
 
-export function createNativeError(code) {
-  return Object.assign(new Error(`Native error ${code}`), { code });
-}
-
 export function createTransaction(productId, overrides) {
   return {
     productId: getStoreProductId(productId),
