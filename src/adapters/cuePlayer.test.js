@@ -129,7 +129,7 @@ describe("taps while the phone is locked", () => {
     expect(new Set(Vibration.vibrate.mock.calls.map(String)).size).toBe(5);
   });
 
-  test("cuts a nudge vibration", () => {
+  test("cancels a nudge vibration", () => {
     cuePlayer.playTap("firmNudge");
 
     cuePlayer.stopNudge();

@@ -79,9 +79,9 @@ describe("groupEntriesByDay", () => {
   });
 
   test("orders days by stored date when travel interleaves their times", () => {
-    const abroad = { localDate: "2027-01-08", at: "2027-01-07T16:00:00.000Z" };
+    const inOtherTimeZone = { localDate: "2027-01-08", at: "2027-01-07T16:00:00.000Z" };
 
-    const days = groupEntriesByDay([morning, abroad, evening]);
+    const days = groupEntriesByDay([morning, inOtherTimeZone, evening]);
 
     expect(days.map((day) => day.localDate)).toEqual(["2027-01-08", "2027-01-07"]);
   });

@@ -65,7 +65,7 @@ test("keeps no content of a deleted entry", async () => {
   });
 });
 
-test("does not bring a deleted entry back on import", async () => {
+test("does not restore a deleted entry on import", async () => {
   await painEntries.remove(PAIN_ENTRY);
 
   await painEntries.saveMany([PAIN_ENTRY]);

@@ -8,28 +8,13 @@ import {
   applyChange,
   enterText,
   pressControl,
-  renderCalibratedApp,
   renderScreens,
 } from "../support/renderApp";
-
-const ONBOARDING_TITLE = "Your upright, not a textbook’s";
+import { openSettings, openSyncedSettings, turnOnSync } from "../support/syncScreens";
 
 const getSyncSwitch = () => screen.getByRole("switch", { name: /^Cloud sync/ });
-const openSettings = (adapters) => renderCalibratedApp({ initialUrl: "/settings", adapters });
 
-async function turnOnSync(buttonName = "Turn on sync") {
-  await pressControl(/^Cloud sync/, "switch");
-  await pressControl(buttonName);
-  await advanceTime(2);
-}
-
-async function openSyncedSettings() {
-  const { adapters } = await openSettings();
-  await turnOnSync();
-  return adapters;
-}
-
-describe("check 12", () => {
+describe("check 12: with sync on", () => {
   async function addEntryOffline() {
     const adapters = await openSyncedSettings();
     adapters.cloudSync.setErrorCode("offline");
@@ -123,58 +108,6 @@ describe("Cloud sync in Settings", () => {
 
     expect(screen.getByRole("alert")).toHaveTextContent("Your cloud copy was deleted.");
     expect(cloudSync.listTexts()).toEqual([]);
-  });
-});
-
-describe("Delete all data", () => {
-  test("returns to onboarding", async () => {
-    await openSettings();
-
-    await pressControl(/^Delete all data/);
-    await pressControl("Delete everything");
-
-    expect(screen.getByText(ONBOARDING_TITLE)).toBeOnTheScreen();
-  });
-
-  test("deletes nothing when it is cancelled", async () => {
-    const { adapters } = await openSettings();
-
-    await pressControl(/^Delete all data/);
-    await pressControl("Cancel");
-
-    expect(await adapters.storage.getAllKeys()).toContain("currentCalibrations");
-  });
-
-  test("keeps the cloud copy by default", async () => {
-    const { cloudSync } = await openSyncedSettings();
-
-    await pressControl(/^Delete all data/);
-    await pressControl("Delete everything");
-
-    expect(cloudSync.listTexts()).toHaveLength(1);
-  });
-
-  test("deletes both copies on request", async () => {
-    const { cloudSync, storage } = await openSyncedSettings();
-
-    await pressControl(/^Delete all data/);
-    await pressControl("Delete both", "radio");
-    await pressControl("Delete everything");
-
-    expect(cloudSync.listTexts()).toEqual([]);
-    expect(await storage.getAllKeys()).toEqual(["format"]);
-  });
-
-  test("keeps the local data when the cloud copy cannot be deleted", async () => {
-    const { cloudSync, storage } = await openSyncedSettings();
-    cloudSync.setErrorCode("offline");
-
-    await pressControl(/^Delete all data/);
-    await pressControl("Delete both", "radio");
-    await pressControl("Delete everything");
-
-    expect(screen.getByRole("alert")).toHaveTextContent(/^You seem to be offline/);
-    expect(await storage.getAllKeys()).toContain("currentCalibrations");
   });
 });
 

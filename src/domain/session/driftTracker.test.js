@@ -40,7 +40,7 @@ describe("drift detection", () => {
     expect(driver.getTracking().openDrift).toMatchObject({ peakOffsetDeg: 15 });
   });
 
-  test("cuts the nudge as soon as the offset falls below the hysteresis bound", () => {
+  test("stops the nudge as soon as the offset falls below the hysteresis bound", () => {
     const driver = createRunningDriver();
 
     driver.feedPitch(15, 5);

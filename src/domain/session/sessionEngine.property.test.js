@@ -17,7 +17,7 @@ const segmentsArbitrary = fc
   .array(fc.tuple(fc.option(pitchArbitrary), durationArbitrary), { maxLength: 12 })
   .map((segments) => [[0, 1], ...segments]);
 
-/** Slumps that are clearly shorter or longer than the 3 s onset, which no sample rate can tip. */
+/** Slumps far enough from the 3 s onset that every sample rate classifies them alike. */
 const slumpsArbitrary = fc
   .array(
     fc.record({

@@ -73,7 +73,7 @@ describe("a failed write", () => {
     expect(await recordStore.read("destination", schema)).toEqual([{ id: 1 }]);
   });
 
-  test("holds back the writes after it", async () => {
+  test("blocks the writes after it", async () => {
     const { recordStore, values } = await createStoreWithFailedWrite();
 
     await recordStore.write("source", []);

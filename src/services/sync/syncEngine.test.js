@@ -116,7 +116,7 @@ describe("download", () => {
     expect(await listAllRecords(secondDevice.sessions)).toHaveLength(1);
   });
 
-  test("announces changed history", async () => {
+  test("emits historyChanged once", async () => {
     const onHistoryChanged = jest.fn();
     secondDevice.on("historyChanged", onHistoryChanged);
     firstDevice.cloudSync.addBatch(encodeSessionBatch());

@@ -93,7 +93,7 @@ describe("turning sync on", () => {
     expect(device.cloudSync.listTexts()).toHaveLength(3);
   });
 
-  test("again passes on a deletion that was made while it was off", async () => {
+  test("again uploads a deletion that was made while it was off", async () => {
     const [firstDevice, secondDevice] = [
       await launchSyncedDevice(cloud),
       await launchSyncedDevice(cloud),
