@@ -71,7 +71,7 @@ const adapterImports = { group: ADAPTER_LIBRARIES, message: "Only src/adapters/ 
 const TEST_FILES = ["**/*.test.{js,jsx}"];
 
 module.exports = defineConfig([
-  globalIgnores(["dist", "ios", "android", "dev/public", "**/.expo", "test-results"]),
+  globalIgnores(["**/dist", "ios", "android", "dev/public", "**/.expo", "test-results"]),
   expoConfig,
   {
     settings: {
