@@ -11,15 +11,15 @@ import { createFakeBilling } from "./fakeBilling";
 import { createFakeStorage } from "./fakeStorage";
 import { createFakeSystem } from "./fakeSystem";
 
-/** Builds the app on fakes, but with real sound, storage and locale, and with `realAdapters`. */
-export function createDevApp(realAdapters) {
+/** Builds the app on fakes, except for real sound, storage and locale, and `adapterOverrides`. */
+export function createDevApp(adapterOverrides) {
   const { appVersion, createId, openUrl, getLocalePreferences } = createSystem();
   const adapters = createFakeAdapters({
     billing: createFakeBilling({ storage: AsyncStorage }),
     cuePlayer: createCuePlayer(),
     storage: createFakeStorage(AsyncStorage),
     system: { ...createFakeSystem(getLocalePreferences()), appVersion, createId, openUrl },
-    ...realAdapters,
+    ...adapterOverrides,
   });
   createAppState().on("foreground", adapters.appState.enterForeground);
 

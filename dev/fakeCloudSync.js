@@ -15,8 +15,9 @@ export function createFakeCloudSync({ cloud = createFakeCloud(), provider = "iCl
 
   async function sendRequest() {
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
-    if (errorCode)
+    if (errorCode) {
       throw new SyncError(errorCode, `The fake cloud is set to fail with "${errorCode}"`);
+    }
   }
 
   async function openCopy({ markerId }) {

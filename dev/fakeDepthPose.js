@@ -94,6 +94,5 @@ export function createFakeDepthPose({ getPitchDeg }) {
     setShouldersVisible: createPostureSetter("areShouldersVisible"),
     setShouldersDropped: createPostureSetter("areShouldersDropped"),
     setLeanM: createPostureSetter("leanM"),
-    setYawDeg: createPostureSetter("yawDeg"),
   };
 }

@@ -25,7 +25,15 @@ export const HEAVY_USE = {
 
 const RECENT_ACTIVE_DAY_COUNT = 3;
 const ZERO_PERCENT_DAYS_AGO = 18;
-const PAIN_AREAS = ["neck", "neck", "neck", "shoulders", "shoulders", "upperBack", "lowerBack"];
+const WEIGHTED_PAIN_AREAS = [
+  "neck",
+  "neck",
+  "neck",
+  "shoulders",
+  "shoulders",
+  "upperBack",
+  "lowerBack",
+];
 const PAIN_NOTES = [
   "Stiff after the morning calls.",
   "Long drive today.",
@@ -77,29 +85,29 @@ function generateSessions({ date, daysAgo, profile, random }) {
       spanMs: elapsedMs,
     };
     const driftCount = random.getInteger(...profile.driftsPerSession);
-    const driftShare = getDriftShare(daysAgo, random);
+    const driftFraction = getDriftFraction(daysAgo, random);
     return createSessionRecord(
       checkpoint,
-      generateDrifts({ elapsedMs, driftCount, driftShare }, random),
+      generateDrifts({ elapsedMs, driftCount, driftFraction }, random),
     );
   });
 }
 
-/** The share of time in drifts: it falls slowly over a year, and faster in the latest weeks. */
-function getDriftShare(daysAgo, random) {
+/** The fraction of time in drifts. It falls slowly over a year, and faster in the latest weeks. */
+function getDriftFraction(daysAgo, random) {
   if (daysAgo === ZERO_PERCENT_DAYS_AGO) return 1;
   const trend = 0.52 - 0.22 * Math.exp(-daysAgo / 240) - 0.14 * Math.exp(-daysAgo / 14);
   return trend + 0.2 * (random.getFraction() - 0.5);
 }
 
 /** Splits the session into `driftCount` equal intervals and puts one drift into each. */
-function generateDrifts({ elapsedMs, driftCount, driftShare }, random) {
+function generateDrifts({ elapsedMs, driftCount, driftFraction }, random) {
   const intervalMs = elapsedMs / driftCount;
   return Array.from({ length: driftCount }, (_, index) => {
-    const startMs = (index + random.getFraction() * (1 - driftShare)) * intervalMs;
+    const startMs = (index + random.getFraction() * (1 - driftFraction)) * intervalMs;
     return {
       startMs,
-      endMs: startMs + driftShare * intervalMs,
+      endMs: startMs + driftFraction * intervalMs,
       peakOffsetDeg: 13 + 12 * random.getFraction(),
       shouldersFlag: false,
     };
@@ -115,7 +123,7 @@ function generatePainEntries({ date, profile, random }) {
       id: `sample-pain-${date}-${index}`,
       at,
       localDate: date,
-      area: random.pickItem(PAIN_AREAS),
+      area: random.pickItem(WEIGHTED_PAIN_AREAS),
       intensity: random.getInteger(1, 7),
       note: random.pickItem(PAIN_NOTES),
       updatedAt: at,

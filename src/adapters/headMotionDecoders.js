@@ -1,4 +1,4 @@
-const DEG_PER_RAD = 180 / Math.PI;
+import { DEG_PER_RAD } from "@/domain/pose/vector";
 
 // CMAuthorizationStatus: `restricted` and `denied`.
 const REFUSED_AUTHORIZATION_STATUSES = [1, 2];

@@ -5,7 +5,7 @@ import { groupEntriesByDay } from "./painEntry";
 
 export const RANGE_DAY_COUNTS = { twoWeeks: 14, month: 30, year: 365 };
 export const RANGES = Object.keys(RANGE_DAY_COUNTS);
-export const FREE_RANGE = "twoWeeks";
+const FREE_RANGE = "twoWeeks";
 export const MIN_ACTIVE_DAYS_TO_COMPARE = 5;
 
 // Rounding the two averages can by itself produce a change of 1 point.

@@ -10,7 +10,7 @@ const CURRENT_KEY = "currentCalibrations";
 
 const vectorSchema = z.tuple([z.number(), z.number(), z.number()]);
 
-export const calibrationSchema = z.object({
+const calibrationSchema = z.object({
   id: z.string().min(1),
   mode: z.enum(MODES),
   neutralPitch: z.number(),

@@ -34,8 +34,9 @@ export function createSyncLedgerRepository({ recordStore }) {
         }
       }
       const allEntries = [...entriesByName.values()];
-      if (allEntries.length > entries.length)
+      if (allEntries.length > entries.length) {
         await recordStore.write(getKey(partition), allEntries);
+      }
       return allEntries;
     },
 

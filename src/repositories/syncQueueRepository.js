@@ -12,7 +12,7 @@ export function createSyncQueueRepository({ recordStore, events }) {
   let isOpen = false;
 
   const list = () => [...partitionsByName.values()];
-  const writeQueue = () => recordStore.write(KEY, list());
+  const writePartitions = () => recordStore.write(KEY, list());
 
   function setPartitions(partitions) {
     for (const partition of partitions) {
@@ -32,14 +32,14 @@ export function createSyncQueueRepository({ recordStore, events }) {
     async clear() {
       isOpen = false;
       partitionsByName.clear();
-      await writeQueue();
+      await writePartitions();
     },
 
     async add(kind, months) {
       if (!isOpen) return;
       const previousSize = partitionsByName.size;
       setPartitions(months.map((month) => ({ kind, month })));
-      if (partitionsByName.size > previousSize) await writeQueue();
+      if (partitionsByName.size > previousSize) await writePartitions();
       events.emit("syncQueued");
     },
 
@@ -48,7 +48,7 @@ export function createSyncQueueRepository({ recordStore, events }) {
       const name = getPartitionName(partition);
       if (partitionsByName.get(name) !== partition) return;
       partitionsByName.delete(name);
-      await writeQueue();
+      await writePartitions();
     },
   };
 }

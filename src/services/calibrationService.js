@@ -15,13 +15,13 @@ export function createCalibrationService({ adapters, repositories, notices }) {
   /** Makes a new calibration from `fields` the active one of its mode. */
   async function save(fields) {
     const { mode, thresholdDeg } = fields;
-    // The threshold belongs to the mode, so the other earbud's calibration follows it.
-    const followers = store
+    // The threshold belongs to the mode, so the other earbud's calibration gets it too.
+    const otherSideUpdates = store
       .getState()
       .current.filter((other) => other.mode === mode && !hasSameSensor(other, fields))
       .filter((other) => other.thresholdDeg !== thresholdDeg)
       .map((other) => ({ ...other, thresholdDeg }));
-    const newCalibrations = [...followers, fields].map(createCalibration);
+    const newCalibrations = [...otherSideUpdates, fields].map(createCalibration);
 
     const current = newCalibrations.reduce(activateCalibration, store.getState().current);
     store.setState({ current });

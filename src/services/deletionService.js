@@ -25,8 +25,9 @@ export function createDeletionService(dependencies) {
     await settings.update(DEFAULT_SETTINGS);
     // Start-up carries out the request, exactly as it does after a kill.
     await startup.loadServices();
-    if (startup.store.getState().status === "ready")
+    if (startup.store.getState().status === "ready") {
       notices.show("deleteAll.done", { tone: "success" });
+    }
   }
 
   return { deleteAllData };

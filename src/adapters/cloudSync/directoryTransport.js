@@ -48,7 +48,7 @@ export function createDirectoryTransport() {
     },
 
     async push(texts, connection) {
-      if (!new File(connection.marker.uri).exists) await listExistingCopy(connection);
+      if (!new File(connection.marker.uri).exists) await listFilesOfExistingCopy(connection);
       const uris = [];
       for (const text of texts) {
         uris.push((await createSyncFile(connection.directoryUri, "batch", text)).uri);
@@ -63,7 +63,7 @@ export function createDirectoryTransport() {
     },
 
     async deleteCloudCopy(connection) {
-      const files = await listCopy(connection);
+      const files = await listFiles(connection);
       // Markers go first, so that other phones stop uploading.
       for (const type of ["marker", "batch"]) {
         for (const file of files) if (file.type === type) await deleteSyncFile(file.uri);
@@ -92,7 +92,7 @@ function hasMarker(files, { marker }) {
 }
 
 /** A listing can be falsely empty, so one without the marker is checked against the file itself. */
-async function listCopy(connection) {
+async function listFiles(connection) {
   const files = await listSyncFiles(connection.directoryUri);
   if (!hasMarker(files, connection)) {
     checkDirectory(connection);
@@ -103,8 +103,8 @@ async function listCopy(connection) {
   return files;
 }
 
-async function listExistingCopy(connection) {
-  const files = await listCopy(connection);
+async function listFilesOfExistingCopy(connection) {
+  const files = await listFiles(connection);
   if (!hasMarker(files, connection)) {
     throw new SyncError("copyMissing", `The marker "${connection.marker.uri}" was deleted`);
   }
@@ -119,7 +119,7 @@ function getFingerprint({ randomId, size }) {
 async function startScan(since, connection) {
   const readFingerprints = new Set(since?.split(" "));
   const isRead = (file) => readFingerprints.has(getFingerprint(file));
-  const files = (await listExistingCopy(connection)).filter(
+  const files = (await listFilesOfExistingCopy(connection)).filter(
     ({ type, size }) => type === "batch" && size <= MAX_BATCH_LENGTH,
   );
   return {

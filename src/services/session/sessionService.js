@@ -31,15 +31,15 @@ export function createSessionService(dependencies) {
       const { mode } = store.getState();
       const { id } = selectCalibration(calibrations.store.getState().current, mode, earbudSide);
       recording = recorder.startRecording({ mode, calibrationId: id });
-      announceTracking();
+      playStartCue();
     },
-    resumed: announceTracking,
+    resumed: playStartCue,
     paused() {
       recording.writeCheckpoint(engine.getState());
       cues.playStatus("pause");
     },
     cancelled(effect) {
-      releaseDevice();
+      releaseResources();
       if (effect.endReason === "user") return;
       cues.playStatus("end");
       notices.show("session.notStarted");
@@ -52,7 +52,7 @@ export function createSessionService(dependencies) {
     },
   };
 
-  function announceTracking() {
+  function playStartCue() {
     // After a capture, the capture's own sound marks the start.
     if (store.getState().phase !== "recalibrating") cues.playStatus("start");
   }
@@ -80,7 +80,7 @@ export function createSessionService(dependencies) {
     setChangedState(store, view);
   }
 
-  function releaseDevice() {
+  function releaseResources() {
     sensor.close();
     adapters.backgroundTask.stop();
   }

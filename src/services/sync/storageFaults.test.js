@@ -39,8 +39,9 @@ describe.each(STORAGE_FAULTS)("a %s at any storage write", (fault) => {
       device.sync.turnOn();
       await advanceClock(RETRY_TIMEOUT_SEC);
       const restartedDevice = await restartDevice(device);
-      if (!restartedDevice.settings.store.getState().syncEnabled)
+      if (!restartedDevice.settings.store.getState().syncEnabled) {
         await restartedDevice.sync.turnOn();
+      }
       await syncDevices(restartedDevice, otherDevice);
 
       expect(await readHistory(restartedDevice)).toEqual({ sessions, painEntries });

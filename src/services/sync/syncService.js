@@ -108,8 +108,9 @@ export function createSyncService({ adapters, repositories, settings, notices })
     await turnOff();
     // The mutex lets an upload that is in flight finish first.
     await cloudMutex.runExclusive(() => cloudSync.deleteCloudCopy(connection));
-    if (storedState.connection === connection)
+    if (storedState.connection === connection) {
       await updateState({ connection: null, stopReason: null });
+    }
   }
 
   async function load() {

@@ -9,8 +9,9 @@ export async function uploadChanges(run) {
   const spansSeveralMonths = partitions.length > SYNCED_KINDS.length;
 
   for (const [index, partition] of partitions.entries()) {
-    if (spansSeveralMonths)
+    if (spansSeveralMonths) {
       reportProgress({ status: "uploading", progress: index / partitions.length });
+    }
     await yieldToEventLoop();
     const cloudVersions = await pushNewerRecords(run, partition);
     await deleteSupersededBatches(run, partition, cloudVersions);
