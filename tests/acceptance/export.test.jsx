@@ -73,11 +73,19 @@ test("says when there is nothing to export", async () => {
   expect(screen.getByRole("alert", { name: /no check-ins or pain entries/ })).toBeOnTheScreen();
 });
 
-test("names a failure and succeeds on the next attempt", async () => {
+test("names the remedy for a failed write", async () => {
+  const fileSharing = await openExport();
+  fileSharing.setFailingOperation("write");
+
+  await shareFile("Share PDF");
+
+  expect(screen.getByRole("alert", { name: /free storage/ })).toBeOnTheScreen();
+});
+
+test("succeeds on the attempt after a failure", async () => {
   const fileSharing = await openExport();
   fileSharing.setFailingOperation("write");
   await shareFile("Share PDF");
-  expect(screen.getByRole("alert", { name: /free storage/ })).toBeOnTheScreen();
 
   fileSharing.setFailingOperation(null);
   await shareFile("Share PDF");

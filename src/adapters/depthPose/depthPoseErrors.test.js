@@ -1,5 +1,6 @@
 import { renderPortraits } from "../../../scripts/desk/renderPortraits";
-import { createFrameMock, DEVICE_LISTS } from "../../../tests/support/createVisionCameraMock";
+import { DEVICE_LISTS } from "../../../tests/support/createVisionCameraMock";
+import { createFrameMock } from "../../../tests/support/frameMocks";
 import { setUpDepthPose } from "../../../tests/support/setUpDepthPose";
 
 const failingModel = {

@@ -2,11 +2,8 @@ import { Platform } from "react-native";
 
 import { measureStill } from "../../../scripts/desk/measureStill";
 import { renderPortraits } from "../../../scripts/desk/renderPortraits";
-import {
-  createDepthMock,
-  createFrameMock,
-  DEVICE_LISTS,
-} from "../../../tests/support/createVisionCameraMock";
+import { DEVICE_LISTS } from "../../../tests/support/createVisionCameraMock";
+import { createDepthMock, createFrameMock } from "../../../tests/support/frameMocks";
 import { loadModelsForTests } from "../../../tests/support/loadModelsForTests";
 import { setUpDepthPose } from "../../../tests/support/setUpDepthPose";
 
