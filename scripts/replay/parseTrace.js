@@ -8,7 +8,9 @@ const MISSING_VALUE_PATTERN = /^([+-]?(nan|inf|infinity)|null|n\/?a|)$/i;
  */
 export function parseTrace(text) {
   const { delimiter } = Papa.parse(text, { preview: 10, skipEmptyLines: true }).meta;
-  const rows = Papa.parse(text, { delimiter }).data.map((row) => row.map((cell) => cell.trim()));
+  const rows = Papa.parse(text.replace(/\r\n?/g, "\n"), { delimiter }).data.map((row) =>
+    row.map((cell) => cell.trim()),
+  );
 
   const findColumn = (row, name) =>
     row.findIndex((cell) => cell.toLowerCase() === name.toLowerCase());

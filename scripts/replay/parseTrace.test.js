@@ -3,6 +3,7 @@ import { parseTrace } from "./parseTrace";
 test.each([
   ["plain CSV", "t,pitchDeg\n0,1.5\n40,2\n"],
   ["a byte order mark and CRLF", "\uFEFFt,pitchDeg\r\n0,1.5\r\n40,2\r\n"],
+  ["mixed line endings", "t,pitchDeg\r\n0,1.5\n40,2\r\n"],
   ["semicolons", "t;pitchDeg\n0;1.5\n40;2\n"],
   ["spaces and blank lines", "t, pitchDeg\n\n0, 1.5\n 40 ,2\n\n"],
   ["reordered and extra columns", "side,pitchDeg,t\nleft,1.5,0\nleft,2,40"],

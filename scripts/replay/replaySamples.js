@@ -10,7 +10,6 @@ const CALIBRATION = {
   mode: "earbud",
   neutralPitch: 0,
   noise: 0,
-  thresholdDeg: DEFAULT_THRESHOLD_DEG,
   active: true,
 };
 
@@ -25,8 +24,11 @@ export function replaySamples(sessionId, samples) {
   const engine = createSessionEngine({
     mode: CALIBRATION.mode,
     calibrations: [CALIBRATION],
-    nudgeDelaySec: DEFAULT_SETTINGS.nudgeDelaySec,
-    limitSec: null,
+    rules: {
+      thresholdDeg: DEFAULT_THRESHOLD_DEG,
+      nudgeDelaySec: DEFAULT_SETTINGS.nudgeDelaySec,
+      limitSec: null,
+    },
     createdAtMs: firstSample.t,
     hasNeutralCheck: false,
   });

@@ -57,7 +57,7 @@ export function createCalibrationFlowService({ sensor, calibrations, cues, setti
     const meter = createOffsetMeter(neutral.mode, [{ ...neutral, active: true }]);
     meter.setBaseline(samples);
     capture = null;
-    trial = { neutral, meter, tracker: createDriftTracker({ nudgeDelaySec: NUDGE_DELAYS_SEC[0] }) };
+    trial = { neutral, meter, tracker: createDriftTracker() };
     cues.playCaptured();
     store.setState({ step: "trial", capture: null });
   }
@@ -67,7 +67,8 @@ export function createCalibrationFlowService({ sensor, calibrations, cues, setti
     if (!measurement) return;
     const { thresholdDeg } = store.getState();
     const bounds = getOffsetBounds({ noise: trial.neutral.noise, thresholdDeg });
-    for (const effect of trial.tracker.addMeasurement(measurement, bounds)) {
+    const rules = { ...bounds, nudgeDelaySec: NUDGE_DELAYS_SEC[0] };
+    for (const effect of trial.tracker.addMeasurement(measurement, rules)) {
       if (effect.type === "nudge") cues.playNudge(effect);
       else cues.stopNudge();
     }

@@ -65,6 +65,12 @@ export function createEntitlementService({ adapters, repositories, notices }) {
     if (hasSubscription() && getCacheAgeMs(cachedEntitlement) >= RECHECK_AGE_MS) checkEntitlement();
   }
 
+  /** Also checks the entitlement, so that a subscriber is not offered a second plan. */
+  async function getProducts() {
+    const [products] = await Promise.all([adapters.billing.getProducts(), checkEntitlement()]);
+    return products;
+  }
+
   async function load() {
     if (cachedEntitlement) return;
     cachedEntitlement = (await repositories.entitlement.read()) ?? INACTIVE_ENTITLEMENT;
@@ -76,7 +82,12 @@ export function createEntitlementService({ adapters, repositories, notices }) {
   adapters.billing.on("entitlementChanged", applyEntitlement);
   adapters.appState.on("foreground", refreshEntitlement);
 
-  return { store, load, ...createPurchaseWorkflow({ adapters, notices, store, applyEntitlement }) };
+  return {
+    store,
+    load,
+    getProducts,
+    ...createPurchaseWorkflow({ adapters, notices, store, applyEntitlement }),
+  };
 }
 
 function deriveState(entitlement) {

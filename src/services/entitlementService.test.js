@@ -152,3 +152,15 @@ describe("with a clock that is set backwards", () => {
     expect(isPaid()).toBe(false);
   });
 });
+
+test("loading prices confirms a subscription whose trust had run out", async () => {
+  await grantThenDisconnect("annual");
+  shiftClock(8);
+  await advanceClock(60);
+
+  app.adapters.billing.setOffline(false);
+  app.services.entitlement.getProducts();
+  await advanceClock(5);
+
+  expect(isPaid()).toBe(true);
+});

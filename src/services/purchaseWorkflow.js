@@ -71,7 +71,6 @@ export function createPurchaseWorkflow({ adapters, notices, store, applyEntitlem
 
   return {
     storeId: billing.storeId,
-    getProducts: () => billing.getProducts(),
     purchaseProduct,
     restorePurchases,
     openSubscriptionSettings,

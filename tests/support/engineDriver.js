@@ -7,17 +7,15 @@ export const RIGHT_CALIBRATION = {
   earbudSide: "right",
   neutralPitch: 0,
   noise: 0,
-  thresholdDeg: 12,
   active: true,
 };
 
 /** Drives a session engine at 25 Hz and logs its effects with `atSec` and `isDrifting`. */
-export function createEngineDriver({ calibration, ...options } = {}) {
+export function createEngineDriver({ calibration, rules, ...options } = {}) {
   const engine = createSessionEngine({
     mode: "earbud",
     calibrations: [{ ...RIGHT_CALIBRATION, ...calibration }],
-    nudgeDelaySec: 3,
-    limitSec: null,
+    rules: { thresholdDeg: 12, nudgeDelaySec: 3, limitSec: null, ...rules },
     createdAtMs: 0,
     ...options,
   });

@@ -8,7 +8,7 @@ export const MAX_CREDITED_GAP_MS = 10_000;
  * Turns measurements `{ t, offsetDeg, shouldersFlag }` into measured time, drifts and nudges.
  * Methods return a list of effects. Drift times are on the measured time line, `elapsedMs`.
  */
-export function createDriftTracker({ nudgeDelaySec, limitMs = Infinity }) {
+export function createDriftTracker() {
   const closedDrifts = [];
   let closedDriftMs = 0;
   let openDrift = null;
@@ -18,10 +18,12 @@ export function createDriftTracker({ nudgeDelaySec, limitMs = Infinity }) {
   let aboveSinceMs = null;
   let elapsedMs = 0;
 
-  function addMeasurement(measurement, bounds) {
+  /** `rules` is `{ driftStartDeg, driftEndDeg, nudgeDelaySec, limitMs }`. */
+  function addMeasurement(measurement, rules) {
+    const { driftEndDeg, limitMs = Infinity } = rules;
     const gapMs = measurement.t - (recentMeasurements.at(-1) ?? measurement).t;
     if (gapMs > MAX_CREDITED_GAP_MS) {
-      return [...interrupt(), ...addMeasurement(measurement, bounds)];
+      return [...interrupt(), ...addMeasurement(measurement, rules)];
     }
 
     elapsedMs = Math.min(elapsedMs + gapMs, limitMs);
@@ -30,16 +32,16 @@ export function createDriftTracker({ nudgeDelaySec, limitMs = Infinity }) {
     recentMeasurements = slideWindow(recentMeasurements, measurement);
     smoothedOffsetDeg = getSmoothedOffsetDeg(recentMeasurements);
 
-    if (!openDrift) detectDriftStart(bounds);
+    if (!openDrift) detectDriftStart(rules);
     if (!openDrift) return [];
-    if (smoothedOffsetDeg < bounds.driftEndDeg) return closeDrift();
+    if (smoothedOffsetDeg < driftEndDeg) return closeDrift();
 
     openDrift.peakOffsetDeg = Math.max(openDrift.peakOffsetDeg, smoothedOffsetDeg);
     openDrift.shouldersFlag ||= measurement.shouldersFlag;
     return takeDueCue();
   }
 
-  function detectDriftStart({ driftStartDeg }) {
+  function detectDriftStart({ driftStartDeg, nudgeDelaySec }) {
     if (smoothedOffsetDeg <= driftStartDeg) {
       aboveSinceMs = null;
       return;

@@ -12,9 +12,13 @@ describe("drift detection", () => {
   test.each([
     ["an offset exactly at the threshold", {}, 12],
     ["looking up", {}, -30],
-    ["an offset inside a dead zone that exceeds the threshold", { thresholdDeg: 5, noise: 3 }, 5.5],
-  ])("ignores %s", (_, calibration, pitchDeg) => {
-    const driver = createRunningDriver({ calibration });
+    [
+      "an offset inside a dead zone that exceeds the threshold",
+      { rules: { thresholdDeg: 5 }, calibration: { noise: 3 } },
+      5.5,
+    ],
+  ])("ignores %s", (_, options, pitchDeg) => {
+    const driver = createRunningDriver(options);
 
     driver.feedPitch(pitchDeg, 20);
 
@@ -50,7 +54,7 @@ describe("drift detection", () => {
   });
 
   test("ends the drift at the dead zone when that is above the hysteresis bound", () => {
-    const driver = createRunningDriver({ calibration: { thresholdDeg: 6, noise: 3 } });
+    const driver = createRunningDriver({ rules: { thresholdDeg: 6 }, calibration: { noise: 3 } });
 
     driver.feedPitch(15, 5);
     driver.feedPitch(5, 2);
@@ -74,7 +78,7 @@ describe("nudge schedule", () => {
   });
 
   test("moves only the first cue for a longer nudge delay", () => {
-    const driver = createRunningDriver({ nudgeDelaySec: 20 });
+    const driver = createRunningDriver({ rules: { nudgeDelaySec: 20 } });
 
     driver.feedPitch(15, 45);
 
@@ -82,7 +86,7 @@ describe("nudge schedule", () => {
   });
 
   test("counts a drift that ends before a delayed first cue", () => {
-    const driver = createRunningDriver({ nudgeDelaySec: 10 });
+    const driver = createRunningDriver({ rules: { nudgeDelaySec: 10 } });
 
     driver.feedPitch(15, 6);
     driver.feedPitch(0, 2);
@@ -122,7 +126,7 @@ describe("measured time", () => {
   });
 
   test("stops at the limit even when a gap jumps over it", () => {
-    const driver = createRunningDriver({ limitSec: 5 });
+    const driver = createRunningDriver({ rules: { limitSec: 5 } });
 
     driver.feedSilence(8);
     driver.feedPitch(0, 1);

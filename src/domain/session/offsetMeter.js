@@ -1,6 +1,13 @@
 import { findActiveCalibration, selectCalibration } from "@/domain/calibration";
 import { createDeskBaseline } from "@/domain/desk/deskBaseline";
 import { measureDeskSample } from "@/domain/desk/deskOffset";
+import { getMedian } from "@/domain/pose/statistics";
+
+import { slideWindow } from "./sampleWindow";
+
+// The last samples before a handover show an earbud being pulled out, so the step is measured
+// from the median of a longer window.
+const HANDOVER_WINDOW_MS = 3000;
 
 /**
  * Converts sensor samples into measurements `{ t, offsetDeg, shouldersFlag }`, or null when a
@@ -17,7 +24,7 @@ export function createOffsetMeter(mode, calibrations) {
 function createEarbudMeter(calibrations) {
   let calibration = findActiveCalibration(calibrations, "earbud");
   let neutralPitchDeg = calibration.neutralPitch;
-  let previousSample = null;
+  let recentSamples = [];
 
   function createMeasurement({ t, pitchDeg }, referenceDeg) {
     return { t, offsetDeg: pitchDeg - referenceDeg, shouldersFlag: false };
@@ -31,14 +38,16 @@ function createEarbudMeter(calibrations) {
     },
     setBaseline(samples) {
       neutralPitchDeg = calibration.neutralPitch;
-      previousSample = samples.at(-1);
+      recentSamples = samples.slice(-1);
     },
     measureAgainstBaseline(sample) {
       // Each earbud sits at its own angle, so the step at a handover is not a head movement.
-      if (sample.earbudSide !== previousSample.earbudSide) {
-        neutralPitchDeg += sample.pitchDeg - previousSample.pitchDeg;
+      if (sample.earbudSide !== recentSamples[0].earbudSide) {
+        neutralPitchDeg +=
+          sample.pitchDeg - getMedian(recentSamples.map(({ pitchDeg }) => pitchDeg));
+        recentSamples = [];
       }
-      previousSample = sample;
+      recentSamples = slideWindow(recentSamples, sample, HANDOVER_WINDOW_MS);
       return createMeasurement(sample, neutralPitchDeg);
     },
   };

@@ -1,10 +1,10 @@
 import { getMean } from "@/utils/statistics";
 
-const WINDOW_MS = 1000;
+const SMOOTHING_WINDOW_MS = 1000;
 
-/** Returns the entries of the last second, by their timestamp `t`, after adding `entry`. */
-export function slideWindow(entries, entry) {
-  const recentEntries = entries.filter(({ t }) => entry.t - t < WINDOW_MS);
+/** Returns the entries of the last `windowMs`, by their timestamp `t`, after adding `entry`. */
+export function slideWindow(entries, entry, windowMs = SMOOTHING_WINDOW_MS) {
+  const recentEntries = entries.filter(({ t }) => entry.t - t < windowMs);
   recentEntries.push(entry);
   return recentEntries;
 }

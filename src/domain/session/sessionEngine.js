@@ -17,13 +17,13 @@ const SNOOZE_DURATION_MS = 300_000;
  *
  * `dispatch(event, nowMs)` returns the effects to perform. `nowMs` is a monotonic clock that only
  * detects silence and times prompts; measured time comes from the samples' own timestamps.
+ * `rules` is `{ thresholdDeg, nudgeDelaySec, limitSec }`, and can change during the session.
  */
 export function createSessionEngine(options) {
-  const { mode, nudgeDelaySec, limitSec, createdAtMs, hasNeutralCheck = true } = options;
-  const limitMs = limitSec === null ? Infinity : limitSec * 1000;
-  const tracker = createDriftTracker({ nudgeDelaySec, limitMs });
+  const { mode, createdAtMs, hasNeutralCheck = true } = options;
+  const tracker = createDriftTracker();
 
-  let { calibrations } = options;
+  let { calibrations, rules } = options;
   let meter = createOffsetMeter(mode, calibrations);
   let nowMs = createdAtMs;
   let startedAtMs = null;
@@ -32,6 +32,11 @@ export function createSessionEngine(options) {
   let lastTimestampMs = -Infinity;
   let snoozeEndMs = -Infinity;
   let phase = createNeutralCheckPhase();
+
+  function getBounds() {
+    const { noise } = meter.getCalibration();
+    return getOffsetBounds({ thresholdDeg: rules.thresholdDeg, noise });
+  }
 
   function getPromptDeadlineMs() {
     return nowMs + (startedAtMs === null ? START_TIMEOUT_MS : PROMPT_TIMEOUT_MS);
@@ -58,7 +63,8 @@ export function createSessionEngine(options) {
     if (!measurement) return [];
     lastSampleAtMs = nowMs;
     lastTrackedAtMs = nowMs;
-    const effects = tracker.addMeasurement(measurement, getOffsetBounds(meter.getCalibration()));
+    const limitMs = (rules.limitSec ?? Infinity) * 1000;
+    const effects = tracker.addMeasurement(measurement, { ...rules, ...getBounds(), limitMs });
     if (tracker.getState().elapsedMs === limitMs) return endSession("limit");
     return nowMs < snoozeEndMs ? effects.filter(({ type }) => type !== "nudge") : effects;
   }
@@ -68,7 +74,7 @@ export function createSessionEngine(options) {
     if (!measurement) return [];
     lastSampleAtMs = nowMs;
     phase.samples = slideWindow(phase.samples, sample);
-    phase.result = phase.check.addMeasurement(measurement, getOffsetBounds(meter.getCalibration()));
+    phase.result = phase.check.addMeasurement(measurement, getBounds());
     const canStart = phase.result.status === "matched" || !hasNeutralCheck;
     return canStart ? startTracking(phase.samples) : [];
   }
@@ -79,7 +85,7 @@ export function createSessionEngine(options) {
     const { stage, neutral, samples } = phase.capture.getState();
     if (stage !== "done") return [];
 
-    const calibration = { ...neutral, thresholdDeg: meter.getCalibration().thresholdDeg };
+    const calibration = { ...neutral, thresholdDeg: rules.thresholdDeg };
     calibrations = activateCalibration(calibrations, calibration);
     meter = createOffsetMeter(mode, calibrations);
     return [{ type: "captured", calibration }, ...startTracking(samples)];
@@ -109,14 +115,15 @@ export function createSessionEngine(options) {
     phase = {
       name: "recalibrating",
       capture: createNeutralCapture(mode, nowMs),
-      wasRunning: phase.name === "running" || phase.wasRunning,
+      previousPhaseName: phase.previousPhaseName ?? phase.name,
       deadlineMs: getPromptDeadlineMs(),
     };
     return tracker.interrupt();
   }
 
   function cancelRecalibration() {
-    phase = phase.wasRunning ? { name: "running" } : createNeutralCheckPhase();
+    const name = phase.previousPhaseName;
+    phase = name === "neutralCheck" ? createNeutralCheckPhase() : { name };
     return [];
   }
 
@@ -129,7 +136,7 @@ export function createSessionEngine(options) {
   function checkTimeouts() {
     const silenceMs = nowMs - lastSampleAtMs;
     if (startedAtMs !== null && silenceMs >= SENSOR_TIMEOUT_MS) return endSession("sensorLost");
-    if ((phase.name === "running" || phase.wasRunning) && silenceMs > MAX_CREDITED_GAP_MS) {
+    if ((phase.previousPhaseName ?? phase.name) === "running" && silenceMs > MAX_CREDITED_GAP_MS) {
       phase = { name: "paused" };
       return [...tracker.interrupt(), { type: "paused" }];
     }
@@ -148,7 +155,7 @@ export function createSessionEngine(options) {
       case "startAnyway":
         return phase.result ? startTracking(phase.samples) : [];
       case "recalibrate":
-        return phase.name === "paused" ? [] : startRecalibration();
+        return startRecalibration();
       case "cancelRecalibration":
         return phase.name === "recalibrating" ? cancelRecalibration() : [];
       case "snooze":
@@ -180,7 +187,8 @@ export function createSessionEngine(options) {
       hasStarted: startedAtMs !== null,
       isMismatched: phase.result?.status === "mismatched",
       capture: phase.capture?.getState() ?? null,
-      calibration: meter.getCalibration(),
+      rules,
+      driftStartDeg: getBounds().driftStartDeg,
       offsetDeg: phase.result?.offsetDeg ?? tracking.smoothedOffsetDeg,
       /** Real time from the start to the last tracked sample, pauses included. */
       spanMs: lastTrackedAtMs - (startedAtMs ?? lastTrackedAtMs),
@@ -189,5 +197,9 @@ export function createSessionEngine(options) {
     };
   }
 
-  return { dispatch, getState };
+  function updateRules(changes) {
+    rules = { ...rules, ...changes };
+  }
+
+  return { dispatch, updateRules, getState };
 }

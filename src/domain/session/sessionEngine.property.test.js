@@ -130,7 +130,7 @@ test("any order of user actions ends the session exactly once", () => {
   );
 
   checkProperty(stepsArbitrary, (steps) => {
-    const driver = createRunningDriver({ limitSec: 120 });
+    const driver = createRunningDriver({ rules: { limitSec: 120 } });
     for (const [type, pitchDeg, durationSec] of steps) {
       driver.dispatchEvent({ type });
       driver.feedPitch(pitchDeg, durationSec);

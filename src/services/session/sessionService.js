@@ -1,17 +1,17 @@
 import { createStore } from "zustand/vanilla";
 
-import { FREE_LIMIT_SEC } from "@/domain/allowance";
 import { findActiveCalibration, selectCalibration } from "@/domain/calibration";
 import { createSessionEngine } from "@/domain/session/sessionEngine";
 import { setChangedState } from "@/utils/setChangedState";
 
 import { createSessionRecorder } from "./sessionRecorder";
+import { getSessionRules, onSessionRulesChange } from "./sessionRules";
 import { deriveSessionView, IDLE_VIEW } from "./sessionView";
 
 /** Runs a session outside React, so that it continues while the phone is locked. */
 export function createSessionService(dependencies) {
-  const { adapters, allowance, calibrations, cues, entitlement } = dependencies;
-  const { calibrationFlow, locale, notices, sensor, settings } = dependencies;
+  const { adapters, allowance, calibrationFlow, calibrations, cues, locale, notices, sensor } =
+    dependencies;
   const recorder = createSessionRecorder(dependencies);
   const store = createStore(() => IDLE_VIEW);
   const offsetStore = createStore(() => 0);
@@ -113,16 +113,14 @@ export function createSessionService(dependencies) {
     if (isActive || phase === "ended") return false;
     if (!allowance.store.getState().canStart || !findActiveCalibration(current, mode)) return false;
 
-    const limitSec = entitlement.store.getState().isPaid ? null : FREE_LIMIT_SEC;
     engine = createSessionEngine({
       mode,
-      limitSec,
       calibrations: current,
-      nudgeDelaySec: settings.store.getState().nudgeDelaySec,
+      rules: getSessionRules(dependencies, mode),
       createdAtMs: performance.now(),
     });
     const view = deriveSessionView(engine.getState(), IDLE_VIEW);
-    store.setState({ ...IDLE_VIEW, ...view, mode, limitSec });
+    store.setState({ ...IDLE_VIEW, ...view, mode });
     offsetStore.setState(0);
 
     calibrationFlow.close();
@@ -150,6 +148,7 @@ export function createSessionService(dependencies) {
     }
   }
 
+  onSessionRulesChange(dependencies, store, (changes) => engine.updateRules(changes));
   adapters.callState.on("callConnected", () =>
     dispatch({ type: "stop", endReason: "interrupted" }),
   );

@@ -1,6 +1,6 @@
 import { shallow } from "zustand/vanilla/shallow";
 
-import { DEFAULT_THRESHOLD_DEG, getOffsetBounds } from "@/domain/calibration";
+import { DEFAULT_THRESHOLD_DEG } from "@/domain/calibration";
 
 const ACTIVE_PHASES = ["neutralCheck", "running", "paused", "recalibrating"];
 
@@ -41,7 +41,8 @@ export function deriveSessionView(engineState, previousView) {
     hasStarted: engineState.hasStarted,
     isMismatched: engineState.isMismatched,
     capture: shallow(capture, previousView.capture) ? previousView.capture : capture,
-    thresholdDeg: getOffsetBounds(engineState.calibration).driftStartDeg,
+    thresholdDeg: engineState.driftStartDeg,
+    limitSec: engineState.rules.limitSec,
     elapsedSec,
     heldTallSec: Math.max(heldTallSec, previousView.heldTallSec),
     isDrifting: openDrift !== null,
