@@ -116,6 +116,11 @@ module.exports = defineConfig([
           selector: "Property[key.name=/^(margin|padding|border).*(Left|Right)/]",
           message: "Use Start or End, so that the layout mirrors in right-to-left.",
         },
+        {
+          selector:
+            ":matches(JSXElement, JSXFragment) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: "Text goes through i18next and into Typography.",
+        },
       ],
     },
   },

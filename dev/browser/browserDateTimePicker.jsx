@@ -2,7 +2,7 @@ import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 
 import { RADIUS, SPACING } from "@/constants/sizes";
-import { useTextStyle } from "@/hooks/useLocale";
+import { useTextStyle } from "@/hooks/localeHooks";
 import { useColors, useScheme } from "@/styles/theme";
 
 const INPUT_FORMAT = "YYYY-MM-DDTHH:mm";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { ACTIVITY_THEME as theme } from "@/adapters/liveActivity/activityTheme";
 import Typography from "@/components/common/Typography";
 import { RADIUS, SPACING } from "@/constants/sizes";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 
 const POSTURE_ICONS = {
   tall: "arrow-up",

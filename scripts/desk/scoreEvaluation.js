@@ -28,7 +28,7 @@ async function scoreEvaluation(directory) {
 
   const frames = rows.map((row, index) => ({ ...row, ...JSON.parse(lines[index]) }));
   const missed = frames.filter((frame) => frame.expected_face && frame.faceLost);
-  const invented = frames.filter((frame) => !frame.expected_face && !frame.faceLost);
+  const falsePositives = frames.filter((frame) => !frame.expected_face && !frame.faceLost);
   const measured = frames.filter(
     (frame) => frame.expected_face && !frame.faceLost && !frame.is_reference,
   );
@@ -45,7 +45,7 @@ async function scoreEvaluation(directory) {
   }
 
   console.log(
-    `Faces: ${missed.length} missed, ${invented.length} invented in ${frames.length} frames`,
+    `Faces: ${missed.length} missed, ${falsePositives.length} false positives in ${frames.length} frames`,
   );
   console.log(`Pitch error: ${formatErrors(pitchErrorsDeg, "°")}`);
   console.log(`Distance error: ${formatErrors(distanceErrorsCm, " cm")}`);

@@ -27,7 +27,7 @@ export function findLayoutDefects(isArabic) {
     if (!parent.checkVisibility() || parent.closest("[data-testid=verbatim]")) continue;
     if (isArabic && /[0-9]/.test(text)) defects.push(`Latin digit in "${text}"`);
 
-    for (const { 0: word, index } of text.matchAll(/[\p{L}\p{N}]+/gu)) {
+    for (const { 0: word, index } of text.matchAll(/[\p{Script=Latin}\p{Script=Arabic}\p{N}]+/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const rects = [...range.getClientRects()].filter(({ width }) => width > 0);

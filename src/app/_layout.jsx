@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 
+import SessionEndRedirect from "@/components/session/SessionEndRedirect";
 import AppShell from "@/components/shell/AppShell";
 import { useServiceState } from "@/hooks/useServices";
 
@@ -20,10 +21,10 @@ export default function RootLayout() {
     <AppShell>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={!onboardingDone}>
-          <Stack.Screen name="onboarding" />
+          <Stack.Screen name="onboarding" options={{ animation: "none" }} />
         </Stack.Protected>
+        <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={onboardingDone}>
-          <Stack.Screen name="(tabs)" />
           <Stack.Screen name="session" options={MODAL_OPTIONS} />
           <Stack.Screen name="summary/[localDate]/[id]" options={MODAL_OPTIONS} />
           <Stack.Screen name="pain/index" />
@@ -38,6 +39,7 @@ export default function RootLayout() {
         <Stack.Screen name="privacy" options={MODAL_OPTIONS} />
         <Stack.Screen name="terms" options={MODAL_OPTIONS} />
       </Stack>
+      <SessionEndRedirect />
     </AppShell>
   );
 }

@@ -11,3 +11,11 @@ export function useServices() {
 export function useServiceState(serviceName, selector) {
   return useStore(useServices()[serviceName].store, selector);
 }
+
+export function useToday() {
+  return useServiceState("calendar", (calendar) => calendar.today);
+}
+
+export function useIsPaid() {
+  return useServiceState("entitlement", (entitlement) => entitlement.isPaid);
+}

@@ -44,3 +44,11 @@ describe("onboarding", () => {
     },
   );
 });
+
+test("Privacy opened by a link on a fresh install closes to onboarding", async () => {
+  await renderScreens(await launchServices(), "/privacy");
+
+  await pressControl("Close");
+
+  expect(screen).toHavePathname("/onboarding");
+});

@@ -130,6 +130,26 @@ test("going back keeps the session running", async () => {
   expect(screen.getByRole("timer", { name: "Held tall for 30 s of 30 s" })).toBeOnTheScreen();
 });
 
+test("a session that ends away from its screen opens its Summary", async () => {
+  await renderRunningSession();
+  await applyChange(router.back);
+
+  await advanceTime(301);
+
+  expect(queryHeading("Check-in complete")).toBeOnTheScreen();
+});
+
+test("a desk session paused by a moved phone continues through Recalibrate", async () => {
+  const { adapters } = await renderRunningSession({ mode: "camera" });
+  adapters.depthPose.setLeanM(-0.45);
+  await advanceTime(12);
+
+  await pressControl("Recalibrate");
+  await advanceTime(10);
+
+  expect(queryHeading("Tall")).toBeOnTheScreen();
+});
+
 test("an answered call ends and saves the session", async () => {
   const app = await renderRunningSession();
   await advanceTime(30);

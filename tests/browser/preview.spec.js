@@ -65,6 +65,15 @@ test("the back button leaves the session running", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Return to check-in" })).toBeVisible();
 });
 
+test("a double click on Cancel does not press the Stop that replaces it", async ({ page }) => {
+  await openRunningSession(page);
+  await pressButton(page, "Recalibrate");
+
+  await page.getByRole("button", { name: "Cancel" }).dblclick({ delay: 20 });
+
+  await expect(page.getByRole("button", { name: "Snooze" })).toBeVisible();
+});
+
 test("a swipe turns the onboarding panel", async ({ page }) => {
   await page.goto("/");
   await page.getByRole("heading").hover();

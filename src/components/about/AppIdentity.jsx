@@ -5,7 +5,7 @@ import appIcon from "@/assets/images/icon.png";
 import Pill from "@/components/common/Pill";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { useServices } from "@/hooks/useServices";
 
 /** The app's icon, name and version. */

@@ -5,7 +5,7 @@ import Typography from "@/components/common/Typography";
 import VerbatimBlock from "@/components/common/VerbatimBlock";
 import SheetRow from "@/components/modals/SheetRow";
 import { SPACING } from "@/constants/sizes";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 
 /** One of LICENSED_WORKS, as a row that opens its copyright lines and its licence in full. */
 export default function LicenseRow({ work: { id, name, license, copyrights } }) {

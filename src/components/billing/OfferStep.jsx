@@ -10,7 +10,7 @@ import ScreenLayout from "@/components/common/ScreenLayout";
 import Skeleton from "@/components/common/Skeleton";
 import TextButton from "@/components/common/TextButton";
 import { SPACING } from "@/constants/sizes";
-import { useIsLargeText } from "@/hooks/useLayoutScale";
+import { useIsLargeText } from "@/hooks/layoutHooks";
 import { useServices, useServiceState } from "@/hooks/useServices";
 
 import BenefitList from "./BenefitList";
@@ -35,14 +35,14 @@ export default function OfferStep({ onPurchased }) {
     operation,
     pendingProductId,
   } = useServiceState("entitlement");
-  const [pressedId, setPressedId] = useState(null);
+  const [chosenProductId, setChosenProductId] = useState(null);
   // Prices and trial eligibility change, so each visit asks the store again.
   const query = useQuery({ queryKey: ["products"], queryFn: entitlement.getProducts, gcTime: 0 });
 
   const products = query.isSuccess ? query.data : [];
   const unownedProducts = products.filter(({ productId }) => productId !== ownedId);
   const selectedProduct =
-    unownedProducts.find(({ productId }) => productId === pressedId) ?? unownedProducts[0];
+    unownedProducts.find(({ productId }) => productId === chosenProductId) ?? unownedProducts[0];
   const selectedId = selectedProduct?.productId;
 
   async function purchaseSelectedProduct() {
@@ -88,7 +88,7 @@ export default function OfferStep({ onPurchased }) {
           selectedId={selectedId}
           ownedId={ownedId}
           isDisabled={operation !== null}
-          onSelect={setPressedId}
+          onSelect={setChosenProductId}
         />
       )}
       {isLargeText && terms}

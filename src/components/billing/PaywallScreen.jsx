@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
 import { isSubscription } from "@/domain/entitlement";
-import { useServiceState } from "@/hooks/useServices";
+import { useIsPaid, useServiceState } from "@/hooks/useServices";
 
 import OfferStep from "./OfferStep";
 import SuccessStep from "./SuccessStep";
@@ -10,7 +10,7 @@ import SuccessStep from "./SuccessStep";
 /** The route parameter `feature` is what the user tapped. Without it, a subscriber changes plan. */
 export default function PaywallScreen() {
   const { feature } = useLocalSearchParams();
-  const isPaid = useServiceState("entitlement", (state) => state.isPaid);
+  const isPaid = useIsPaid();
   const productId = useServiceState("entitlement", (state) => state.productId);
   const [wasSubscribed] = useState(isSubscription(productId));
   const [isPlanChange] = useState(wasSubscribed && isPaid && !feature);

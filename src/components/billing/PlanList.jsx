@@ -5,7 +5,7 @@ import RadioMark from "@/components/common/RadioMark";
 import Touchable from "@/components/common/Touchable";
 import Typography from "@/components/common/Typography";
 import { RADIUS, SPACING } from "@/constants/sizes";
-import { useIsLargeText } from "@/hooks/useLayoutScale";
+import { useIsLargeText } from "@/hooks/layoutHooks";
 import { createThemedStyles } from "@/styles/theme";
 import { joinLabel } from "@/utils/joinLabel";
 

@@ -2,15 +2,15 @@ import { useTranslation } from "react-i18next";
 
 import ListRow from "@/components/common/ListRow";
 import { getLocalDate } from "@/domain/localDate";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServiceState } from "@/hooks/useServices";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useServiceState, useToday } from "@/hooks/useServices";
 import { openPaywall } from "@/utils/navigation";
 
 /** Shows the current plan and leads to the other plans, unless the plan is lifetime. */
 export default function PlanStatusRow() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
   const { isPaid, productId, expiresAt, pendingProductId } = useServiceState("entitlement");
 
   function describeStatus() {

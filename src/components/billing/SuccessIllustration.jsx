@@ -3,14 +3,18 @@ import { View } from "react-native";
 import Icon from "@/components/common/Icon";
 import FigureIllustration from "@/components/illustrations/FigureIllustration";
 import { RADIUS } from "@/constants/sizes";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
 import { useServiceState } from "@/hooks/useServices";
 import { createThemedStyles } from "@/styles/theme";
 
 /** The figure with a tick, if `reservedHeight` leaves room for it in the window. */
 export default function SuccessIllustration({ reservedHeight }) {
   const styles = useStyles();
-  const size = useIllustrationSize(220, reservedHeight, { isOptional: true });
+  const size = useIllustrationSize({
+    maxSize: 220,
+    reservedHeight: reservedHeight,
+    isOptional: true,
+  });
   const isEarbudSupported = useServiceState("sensor", (state) => state.isEarbudSupported);
 
   if (size === 0) return null;

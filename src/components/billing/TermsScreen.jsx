@@ -28,7 +28,7 @@ export default function TermsScreen() {
         body={t("terms.offline.body", { count: OFFLINE_TRUST_DAYS })}
       />
       <TermsSection name="data" icon="shield-checkmark-outline" />
-      <TermsSection name="licence" icon="document-text-outline" body={t(`${storeKey}.licence`)} />
+      <TermsSection name="license" icon="document-text-outline" body={t(`${storeKey}.license`)} />
     </ScreenLayout>
   );
 }

@@ -7,9 +7,9 @@ import ProgressRing from "@/components/common/ProgressRing";
 import Typography from "@/components/common/Typography";
 import FigureIllustration from "@/components/illustrations/FigureIllustration";
 import { CAPTURE_DURATION_SEC } from "@/domain/session/neutralCapture";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
+import { useFormatters } from "@/hooks/localeHooks";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
-import { useFormatters } from "@/hooks/useLocale";
 import { stageStyles } from "@/styles/stage.styles";
 
 const ONE_SECOND_SWEEP = { duration: 1000, easing: Easing.linear };
@@ -18,7 +18,7 @@ const ONE_SECOND_SWEEP = { duration: 1000, easing: Easing.linear };
 export default function CaptureProgress({ capture, mode }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const size = useIllustrationSize(300, 390);
+  const size = useIllustrationSize({ maxSize: 300, reservedHeight: 390 });
   const { stage, cause, remainingSec } = capture;
   const hasFailed = stage === "failed";
   const messageKey = hasFailed ? `calibration.failed.${cause}` : `calibration.${stage}`;

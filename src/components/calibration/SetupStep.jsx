@@ -13,7 +13,7 @@ import SensorIssueActions from "@/components/sensor/SensorIssueActions";
 import ShouldersPill from "@/components/sensor/ShouldersPill";
 import SignalPill from "@/components/sensor/SignalPill";
 import { SPACING } from "@/constants/sizes";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
 import { useSensorIssue } from "@/hooks/useSensorIssue";
 import { useServices, useServiceState } from "@/hooks/useServices";
 import { stageStyles } from "@/styles/stage.styles";
@@ -52,7 +52,7 @@ export default function SetupStep({ header }) {
 
 function Instructions({ mode }) {
   const { t } = useTranslation();
-  const size = useIllustrationSize(248, 550);
+  const size = useIllustrationSize({ maxSize: 248, reservedHeight: 550 });
   const isDesk = mode === "camera";
   const Illustration = isDesk ? PhoneStandIllustration : FigureIllustration;
 

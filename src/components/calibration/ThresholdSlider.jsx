@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import SliderCard from "@/components/common/SliderCard";
 import { MAX_THRESHOLD_DEG, MIN_THRESHOLD_DEG } from "@/domain/calibration";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 
 export default function ThresholdSlider(sliderProps) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import Button from "@/components/common/Button";
 import Message from "@/components/common/Message";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import LiveFigure from "@/components/figure/LiveFigure";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
 import { useLiveOffset } from "@/hooks/useLiveOffset";
 import { useServices, useServiceState } from "@/hooks/useServices";
 import { stageStyles } from "@/styles/stage.styles";
@@ -20,9 +20,12 @@ export default function TrialStep({ header }) {
   const { mode, thresholdDeg, isDrifting } = useServiceState("calibrationFlow");
   const isSilent = useServiceState("sensor", (sensor) => sensor.signal === "silent");
   const offsetDeg = useLiveOffset(calibrationFlow.offsetStore);
-  const size = useIllustrationSize(300, 530);
-  const title = t(isDrifting ? "calibration.trial.drifting" : "calibration.trial.title");
+  const size = useIllustrationSize({ maxSize: 300, reservedHeight: 530 });
   const livePosture = isDrifting ? "drifting" : "tall";
+  const posture = isSilent ? "paused" : livePosture;
+  const title = t(
+    posture === "drifting" ? "calibration.trial.drifting" : "calibration.trial.title",
+  );
   useAnnouncement(title);
 
   function saveCalibration() {
@@ -39,14 +42,14 @@ export default function TrialStep({ header }) {
         <LiveFigure
           size={size}
           offsetDeg={offsetDeg}
-          posture={isSilent ? "paused" : livePosture}
+          posture={posture}
           thresholdDeg={thresholdDeg}
           hasEarbud={mode === "earbud"}
         />
         <Message
           title={title}
-          titleColor={isDrifting ? "driftText" : "text"}
-          body={t("calibration.trial.body")}
+          titleColor={posture === "drifting" ? "driftText" : "text"}
+          body={t(isSilent ? "session.noReading" : "calibration.trial.body")}
         />
         <ThresholdSlider
           label={t("calibration.threshold.label")}

@@ -6,7 +6,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { useIsRtl } from "@/hooks/useLocale";
+import { useIsRtl } from "@/hooks/localeHooks";
 
 /** Fades its content in on mount, from `offsetEnd` along the reading direction and `offsetY`. */
 export default function EnterTransition({ offsetEnd = 0, offsetY = 0, style, ...viewProps }) {

@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { View } from "react-native";
 
-import { useMirrorStyle } from "@/hooks/useLocale";
+import { useMirrorStyle } from "@/hooks/localeHooks";
 import { useColors } from "@/styles/theme";
 
 const DIRECTIONAL_ICON_PATTERN = /forward|back|^open/;

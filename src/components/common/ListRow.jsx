@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/sizes";
-import { useIsLargeText } from "@/hooks/useLayoutScale";
+import { useIsLargeText } from "@/hooks/layoutHooks";
 import { joinLabel } from "@/utils/joinLabel";
 
 import Icon from "./Icon";

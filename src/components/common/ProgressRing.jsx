@@ -8,7 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { Circle, Path, Svg } from "react-native-svg";
 
-import { useMirrorStyle } from "@/hooks/useLocale";
+import { useMirrorStyle } from "@/hooks/localeHooks";
 import { useColors } from "@/styles/theme";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

@@ -5,7 +5,7 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** An icon-only button. `label` is for the screen reader. */
-export default function RoundButton({ icon, label, isDisabled = false, style, onPress }) {
+export default function RoundButton({ icon, label, isDisabled = false, style, ...touchableProps }) {
   const styles = useStyles();
 
   return (
@@ -13,7 +13,7 @@ export default function RoundButton({ icon, label, isDisabled = false, style, on
       aria-label={label}
       disabled={isDisabled}
       style={[styles.button, style]}
-      onPress={onPress}
+      {...touchableProps}
     >
       <Icon name={icon} size={22} color={isDisabled ? "outline" : "text"} />
     </Touchable>

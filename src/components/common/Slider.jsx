@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { View } from "react-native";
 
 import { RADIUS, TOUCH_TARGET } from "@/constants/sizes";
-import { useIsRtl } from "@/hooks/useLocale";
+import { useIsRtl } from "@/hooks/localeHooks";
 import { createThemedStyles } from "@/styles/theme";
 
 const THUMB_SIZE = 28;

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { SPACING } from "@/constants/sizes";
-import { useIsLargeText } from "@/hooks/useLayoutScale";
+import { useIsLargeText } from "@/hooks/layoutHooks";
 import { createThemedStyles } from "@/styles/theme";
 import { joinLabel } from "@/utils/joinLabel";
 

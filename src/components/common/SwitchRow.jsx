@@ -2,7 +2,7 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { RADIUS } from "@/constants/sizes";
-import { useIsRtl } from "@/hooks/useLocale";
+import { useIsRtl } from "@/hooks/localeHooks";
 import { createThemedStyles } from "@/styles/theme";
 
 import ListRow from "./ListRow";

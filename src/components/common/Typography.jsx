@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, Text } from "react-native";
 
-import { useTextStyle } from "@/hooks/useLocale";
+import { useTextStyle } from "@/hooks/localeHooks";
 import { useColors } from "@/styles/theme";
 import { getMaxFontScale } from "@/styles/typography";
 

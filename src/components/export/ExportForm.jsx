@@ -10,9 +10,9 @@ import Typography from "@/components/common/Typography";
 import RangeSwitch from "@/components/insights/RangeSwitch";
 import { SPACING } from "@/constants/sizes";
 import { getPeriod } from "@/domain/insights";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServices, useServiceState } from "@/hooks/useServices";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useServices, useToday } from "@/hooks/useServices";
 import { formatPeriod } from "@/i18n/insightsText";
 
 import ExportActions from "./ExportActions";
@@ -24,12 +24,18 @@ const FORMAT_ICONS = { pdf: "document-text-outline", csv: "grid-outline" };
 export default function ExportForm() {
   const { t } = useTranslation();
   const { exporter } = useServices();
-  const illustrationSize = useIllustrationSize(200, 560, { isOptional: true });
+  const illustrationSize = useIllustrationSize({
+    maxSize: 200,
+    reservedHeight: 560,
+    isOptional: true,
+  });
   const [format, setFormat] = useState("pdf");
   const [range, setRange] = useState("month");
 
   // Another choice, or leaving the screen, abandons a running export and clears its message.
-  useEffect(() => exporter.cancelExport, [exporter, format, range]);
+  useEffect(() => {
+    return () => exporter.cancelExport();
+  }, [exporter, format, range]);
 
   const shareFile = () =>
     format === "pdf" ? exporter.sharePdf(range, renderChartPng) : exporter.shareCsv();
@@ -66,7 +72,7 @@ export default function ExportForm() {
 function PeriodField({ range, onSelect }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
 
   return (
     <View style={styles.field}>

@@ -2,12 +2,12 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import ListRow from "@/components/common/ListRow";
-import { useServiceState } from "@/hooks/useServices";
+import { useIsPaid } from "@/hooks/useServices";
 import { openPaywall } from "@/utils/navigation";
 
 export default function ExportRow() {
   const { t } = useTranslation();
-  const isPaid = useServiceState("entitlement", (entitlement) => entitlement.isPaid);
+  const isPaid = useIsPaid();
 
   return (
     <ListRow

@@ -10,7 +10,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 
-import { useMirrorStyle } from "@/hooks/useLocale";
+import { useMirrorStyle } from "@/hooks/localeHooks";
 import { useColors, useFigureColors } from "@/styles/theme";
 
 import {

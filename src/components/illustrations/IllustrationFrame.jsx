@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Svg } from "react-native-svg";
 
 import { RADIUS } from "@/constants/sizes";
-import { useMirrorStyle } from "@/hooks/useLocale";
+import { useMirrorStyle } from "@/hooks/localeHooks";
 import { useFigureColors } from "@/styles/theme";
 
 /** The disc of every illustration. Its SVG children use the figure's coordinates, 22 to 298. */

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { getDayPosition, getPercentY, GRID_PERCENTS } from "@/domain/insightsChart";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { listDateLabels } from "@/i18n/insightsText";
 import { createThemedStyles } from "@/styles/theme";
 
@@ -21,7 +21,10 @@ export default function Chart({ summary, selectedIndex, onSelect }) {
 
   return (
     <View style={styles.chart}>
-      <Callout day={selectedDay} position={getDayPosition(selectedIndex, summary.days.length)} />
+      <SelectionLabel
+        day={selectedDay}
+        position={getDayPosition(selectedIndex, summary.days.length)}
+      />
       <View>
         <ChartPlot summary={summary} selectedIndex={selectedIndex} onSelect={onSelect} />
         <PercentAxis />
@@ -31,7 +34,7 @@ export default function Chart({ summary, selectedIndex, onSelect }) {
   );
 }
 
-function Callout({ day: { date, heldTallPercent }, position }) {
+function SelectionLabel({ day: { date, heldTallPercent }, position }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatPercent, joinDetails } = useFormatters();

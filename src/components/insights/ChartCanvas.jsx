@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Easing, useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { CHART_HEIGHT } from "@/domain/insightsChart";
-import { useIsRtl } from "@/hooks/useLocale";
+import { useIsRtl } from "@/hooks/localeHooks";
 import { useColors } from "@/styles/theme";
 
 import { drawChart, layOutChart } from "./drawChart";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { CHART_HEIGHT } from "@/domain/insightsChart";
-import { useIsRtl } from "@/hooks/useLocale";
+import { useIsRtl } from "@/hooks/localeHooks";
 
 import AccessibleDays from "./AccessibleDays";
 import ChartCanvas from "./ChartCanvas";

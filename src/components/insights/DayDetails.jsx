@@ -7,7 +7,7 @@ import Typography from "@/components/common/Typography";
 import PainEntryRow from "@/components/pain/PainEntryRow";
 import SessionRow from "@/components/summary/SessionRow";
 import { SPACING } from "@/constants/sizes";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 
 import { useDayDescription } from "./useDayDescription";
 
@@ -26,6 +26,7 @@ export default function DayDetails({ days, selectedIndex, onSelect }) {
     <RowGroup>
       <View style={styles.header}>
         <RoundButton
+          isRepeatable
           icon="chevron-back"
           label={t("insights.day.previous")}
           isDisabled={selectedIndex === 0}
@@ -33,6 +34,7 @@ export default function DayDetails({ days, selectedIndex, onSelect }) {
         />
         <DayFigures day={day} />
         <RoundButton
+          isRepeatable
           icon="chevron-forward"
           label={t("insights.day.next")}
           isDisabled={selectedIndex === days.length - 1}

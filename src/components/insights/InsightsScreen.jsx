@@ -7,8 +7,8 @@ import ErrorState from "@/components/common/ErrorState";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import Skeleton from "@/components/common/Skeleton";
 import { getAllowedRange, hasRecords } from "@/domain/insights";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
-import { useServices, useServiceState } from "@/hooks/useServices";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
+import { useIsPaid, useServices, useToday } from "@/hooks/useServices";
 
 import InsightsIllustration from "./InsightsIllustration";
 import PeriodOverview from "./PeriodOverview";
@@ -16,7 +16,7 @@ import RangeSwitch from "./RangeSwitch";
 
 export default function InsightsScreen() {
   const params = useLocalSearchParams();
-  const isPaid = useServiceState("entitlement", (entitlement) => entitlement.isPaid);
+  const isPaid = useIsPaid();
   const allowedRange = getAllowedRange(params.range, isPaid);
 
   return (
@@ -29,7 +29,7 @@ export default function InsightsScreen() {
 
 function RangeContent({ range }) {
   const { insights } = useServices();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
   const isFocused = useIsFocused();
   const query = useQuery({
     queryKey: ["insights", range, today],
@@ -47,7 +47,7 @@ function RangeContent({ range }) {
 
 function EmptyPeriod() {
   const { t } = useTranslation();
-  const size = useIllustrationSize(200, 440);
+  const size = useIllustrationSize({ maxSize: 200, reservedHeight: 440 });
 
   return (
     <EmptyState

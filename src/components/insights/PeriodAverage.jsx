@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Pill from "@/components/common/Pill";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { describeChange, describeComparison } from "@/i18n/insightsText";
 
 const TREND_TONES = { better: "success", worse: "warning" };

@@ -7,7 +7,7 @@ import StatGroup from "@/components/common/StatGroup";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { hasRecords } from "@/domain/insights";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { formatPeriod, listTotals } from "@/i18n/insightsText";
 
 import Chart from "./Chart";

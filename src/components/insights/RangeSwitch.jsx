@@ -2,13 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import SegmentedControl from "@/components/common/SegmentedControl";
 import { getAllowedRange, RANGES } from "@/domain/insights";
-import { useServiceState } from "@/hooks/useServices";
+import { useIsPaid } from "@/hooks/useServices";
 import { openPaywall } from "@/utils/navigation";
 
 /** Chooses 2W, Month or Year. A locked range opens the Paywall instead of calling `onSelect`. */
 export default function RangeSwitch({ selectedRange, onSelect }) {
   const { t } = useTranslation();
-  const isPaid = useServiceState("entitlement", (entitlement) => entitlement.isPaid);
+  const isPaid = useIsPaid();
   const isLocked = (range) => getAllowedRange(range, isPaid) !== range;
 
   return (

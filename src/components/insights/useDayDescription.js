@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { joinLabel } from "@/utils/joinLabel";
 
 /** Returns a function that puts one day of the chart into words for the screen reader. */

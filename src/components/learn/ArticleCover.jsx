@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/sizes";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
 import { createThemedStyles, useColors } from "@/styles/theme";
 
 import ArticleIllustration from "./ArticleIllustration";
@@ -9,7 +9,7 @@ import ArticleIllustration from "./ArticleIllustration";
 export default function ArticleCover({ articleId }) {
   const styles = useStyles();
   const colors = useColors();
-  const size = useIllustrationSize(208, 420);
+  const size = useIllustrationSize({ maxSize: 208, reservedHeight: 420 });
 
   return (
     <View style={styles.cover}>

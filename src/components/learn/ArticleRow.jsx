@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import ThumbnailRow from "@/components/common/ThumbnailRow";
-import { useIsLargeText } from "@/hooks/useLayoutScale";
+import { useIsLargeText } from "@/hooks/layoutHooks";
 
 import ArticleIllustration from "./ArticleIllustration";
 

@@ -9,7 +9,7 @@ import ScreenLayout from "@/components/common/ScreenLayout";
 import Typography from "@/components/common/Typography";
 import { ARTICLES, READING_TIME_MIN } from "@/constants/articles";
 import { SPACING } from "@/constants/sizes";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 
 import ArticleBody from "./ArticleBody";
 import ArticleCover from "./ArticleCover";

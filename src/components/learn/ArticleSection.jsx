@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
-import { useTextStyle } from "@/hooks/useLocale";
+import { useTextStyle } from "@/hooks/localeHooks";
 
 // Long text reads better with more leading than the app's short messages have.
 const EXTRA_LINE_HEIGHT = 3;

@@ -6,7 +6,7 @@ import Touchable from "@/components/common/Touchable";
 import Typography from "@/components/common/Typography";
 import { READING_TIME_MIN } from "@/constants/articles";
 import { RADIUS, SPACING } from "@/constants/sizes";
-import { useIsLargeText, useIsNarrow } from "@/hooks/useLayoutScale";
+import { useIsLargeText, useIsNarrow } from "@/hooks/layoutHooks";
 import { createThemedStyles, useColors } from "@/styles/theme";
 import { joinLabel } from "@/utils/joinLabel";
 

@@ -1,6 +1,7 @@
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 
-import { useDirectionStyle } from "@/hooks/useLocale";
+import DoubleTapGuard from "@/components/common/DoubleTapGuard";
+import { useDirectionStyle } from "@/hooks/localeHooks";
 import { createThemedStyles } from "@/styles/theme";
 
 /** A dimmed layer over the screen. A press on it, or Android's back button, calls `onClose`. */
@@ -20,6 +21,7 @@ export default function ModalOverlay({ isVisible, onClose, style, children }) {
       <View style={[styles.overlay, directionStyle, style]} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         {children}
+        <DoubleTapGuard />
       </View>
     </Modal>
   );

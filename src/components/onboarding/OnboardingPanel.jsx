@@ -12,7 +12,7 @@ import WellnessIllustration from "@/components/illustrations/WellnessIllustratio
 import NudgeStyleOptions from "@/components/settings/NudgeStyleOptions";
 import { MODE_ICONS } from "@/constants/icons";
 import { MODES } from "@/domain/calibration";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
 import { useServiceState } from "@/hooks/useServices";
 import { stageStyles } from "@/styles/stage.styles";
 
@@ -45,7 +45,7 @@ export default function OnboardingPanel({ name, mode, onSelectMode }) {
 
 function IntroductionPanel({ name }) {
   const { t } = useTranslation();
-  const size = useIllustrationSize(276, 420);
+  const size = useIllustrationSize({ maxSize: 276, reservedHeight: 420 });
   const { Illustration, bodyKey } = INTRODUCTIONS[name];
 
   return (
@@ -58,7 +58,7 @@ function IntroductionPanel({ name }) {
 
 function ChoicePanel({ name, Illustration, children }) {
   const { t } = useTranslation();
-  const size = useIllustrationSize(200, 640, { isOptional: true });
+  const size = useIllustrationSize({ maxSize: 200, reservedHeight: 640, isOptional: true });
 
   return (
     <>

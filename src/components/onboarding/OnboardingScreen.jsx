@@ -10,8 +10,8 @@ import NavigationHeader from "@/components/common/NavigationHeader";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import Wordmark from "@/components/shell/Wordmark";
 import { SPACING, TOUCH_TARGET } from "@/constants/sizes";
+import { useIsRtl } from "@/hooks/localeHooks";
 import { useBackButton } from "@/hooks/useBackButton";
-import { useIsRtl } from "@/hooks/useLocale";
 import { useServices } from "@/hooks/useServices";
 import { stageStyles } from "@/styles/stage.styles";
 

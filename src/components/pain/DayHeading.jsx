@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { listDatesEndingOn } from "@/domain/localDate";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServiceState } from "@/hooks/useServices";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useToday } from "@/hooks/useServices";
 
 /** Names a day in two ways: "Yesterday" and "7 Jan", or for an older day "28 Dec" and "Monday". */
 export default function DayHeading({ localDate }) {
   const { formatDate, formatRelativeDate } = useFormatters();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
   const isInPastWeek = listDatesEndingOn(today, 7).includes(localDate);
 
   return (

@@ -2,15 +2,15 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import ConfirmDialog from "@/components/modals/ConfirmDialog";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServices, useServiceState } from "@/hooks/useServices";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useServices, useToday } from "@/hooks/useServices";
 
 /** Deletes `entry` after confirmation. `onClose` follows any outcome; `onDeleted` only success. */
 export default function DeleteEntryDialog({ entry, isVisible, onClose, onDeleted }) {
   const { t } = useTranslation();
   const { notices, painLog } = useServices();
   const { formatRelativeDate, formatTime, joinDetails } = useFormatters();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
   const deletion = useMutation({
     mutationFn: () => painLog.removeEntry(entry),
     onSuccess() {

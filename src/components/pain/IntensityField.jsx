@@ -9,7 +9,7 @@ import Typography from "@/components/common/Typography";
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { getIntensityLevel, MAX_INTENSITY } from "@/domain/painEntry";
 import { parseIntensity, stepIntensity } from "@/domain/painEntryForm";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { createThemedStyles } from "@/styles/theme";
 
 import FormField from "./FormField";
@@ -38,6 +38,7 @@ export default function IntensityField({ control }) {
       <Card isInset style={styles.card}>
         <View style={styles.stepper}>
           <RoundButton
+            isRepeatable
             icon="remove"
             label={t("pain.form.decrease")}
             isDisabled={intensity === SCALE.min}
@@ -55,6 +56,7 @@ export default function IntensityField({ control }) {
             style={styles.input}
           />
           <RoundButton
+            isRepeatable
             icon="add"
             label={t("pain.form.increase")}
             isDisabled={intensity === SCALE.max}

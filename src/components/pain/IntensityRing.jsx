@@ -3,7 +3,7 @@ import { Circle, Svg } from "react-native-svg";
 
 import Typography from "@/components/common/Typography";
 import { MAX_INTENSITY } from "@/domain/painEntry";
-import { useFormatters, useMirrorStyle } from "@/hooks/useLocale";
+import { useFormatters, useMirrorStyle } from "@/hooks/localeHooks";
 import { useColors } from "@/styles/theme";
 
 const SIZE = 40;

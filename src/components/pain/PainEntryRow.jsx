@@ -6,7 +6,7 @@ import ThumbnailRow from "@/components/common/ThumbnailRow";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { getIntensityLevel, MAX_INTENSITY } from "@/domain/painEntry";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { joinLabel } from "@/utils/joinLabel";
 
 import IntensityRing from "./IntensityRing";

@@ -3,15 +3,15 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import ListRow from "@/components/common/ListRow";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServices, useServiceState } from "@/hooks/useServices";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useServices, useToday } from "@/hooks/useServices";
 
 /** A link to the pain log that says when the last entry was. */
 export default function PainLogRow() {
   const { t } = useTranslation();
   const { painLog } = useServices();
   const { formatRelativeDate } = useFormatters();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
   const { data: lastEntryDate } = useQuery({
     queryKey: ["lastPainEntryDate"],
     queryFn: painLog.findLastEntryDate,

@@ -8,14 +8,14 @@ import NavigationHeader from "@/components/common/NavigationHeader";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import Skeleton from "@/components/common/Skeleton";
 import NotebookIllustration from "@/components/illustrations/NotebookIllustration";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
 
 import PainEntryList from "./PainEntryList";
 import { usePainLogPages } from "./usePainLogPages";
 
 export default function PainLogScreen() {
   const { t } = useTranslation();
-  const illustrationSize = useIllustrationSize(220, 400);
+  const illustrationSize = useIllustrationSize({ maxSize: 220, reservedHeight: 400 });
   const { query, days, markEndReached } = usePainLogPages();
   const hasEntries = days.length > 0;
 

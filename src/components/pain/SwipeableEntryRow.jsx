@@ -6,7 +6,7 @@ import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import Icon from "@/components/common/Icon";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
-import { useDirectionStyle, useIsRtl } from "@/hooks/useLocale";
+import { useDirectionStyle, useIsRtl } from "@/hooks/localeHooks";
 import { createThemedStyles } from "@/styles/theme";
 
 import PainEntryRow from "./PainEntryRow";

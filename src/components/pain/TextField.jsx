@@ -2,7 +2,7 @@ import { useState } from "react";
 import { TextInput } from "react-native";
 
 import { RADIUS } from "@/constants/sizes";
-import { useTextStyle } from "@/hooks/useLocale";
+import { useTextStyle } from "@/hooks/localeHooks";
 import { createThemedStyles, useColors } from "@/styles/theme";
 import { getMaxFontScale } from "@/styles/typography";
 

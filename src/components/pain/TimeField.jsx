@@ -10,14 +10,14 @@ import RowGroup from "@/components/common/RowGroup";
 import BottomSheet from "@/components/modals/BottomSheet";
 import { SPACING } from "@/constants/sizes";
 import { getLocalDate } from "@/domain/localDate";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServices, useServiceState } from "@/hooks/useServices";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useServices, useToday } from "@/hooks/useServices";
 
 export default function TimeField({ control }) {
   const { t } = useTranslation();
   const { InlinePicker, openDialogs } = useServices().dateTimePicker;
   const { formatRelativeDate, formatTime, joinDetails } = useFormatters();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
   const { field, fieldState } = useController({ control, name: "at" });
   const { error } = fieldState;
   const [isSheetVisible, setIsSheetVisible] = useState(false);

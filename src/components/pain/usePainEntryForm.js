@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { createPainEntryFormSchema } from "@/domain/painEntryForm";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 
 /** Returns a react-hook-form form filled from `entry`, or a blank one for the current time. */
 export function usePainEntryForm(entry) {

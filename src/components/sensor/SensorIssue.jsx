@@ -5,8 +5,8 @@ import IconIllustration from "@/components/common/IconIllustration";
 import Message from "@/components/common/Message";
 import EarbudsIllustration from "@/components/illustrations/EarbudsIllustration";
 import PhoneStandIllustration from "@/components/illustrations/PhoneStandIllustration";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
 import { stageStyles } from "@/styles/stage.styles";
 
 import CameraNotes from "./CameraNotes";
@@ -27,7 +27,7 @@ const ISSUE_ICONS = {
 
 export default function SensorIssue({ issue }) {
   const { t } = useTranslation();
-  const size = useIllustrationSize(232, 520);
+  const size = useIllustrationSize({ maxSize: 232, reservedHeight: 520 });
   const title = t(`sensor.issues.${issue}.title`);
   const Illustration = ISSUE_ILLUSTRATIONS[issue];
   useAnnouncement(title);

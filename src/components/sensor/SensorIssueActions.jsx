@@ -19,21 +19,22 @@ export default function SensorIssueActions({ issue, mode, onSwitchMode }) {
     onPress: () => onSwitchMode(otherMode),
   };
 
-  const [primaryAction, secondaryAction] = {
-    noEarbuds: [null, switchMode],
-    unsupported: [switchMode, retry],
-    motionDenied: [openSettings, switchMode],
-    cameraPrompt: [requestCamera],
-    cameraDenied: [openSettings, switchMode],
-    noCamera: [switchMode, retry],
-    cameraBusy: [retry, switchMode],
-    modelFailed: [retry, switchMode],
-  }[issue];
+  const actionsByIssue = {
+    noEarbuds: { secondary: switchMode },
+    unsupported: { primary: switchMode, secondary: retry },
+    motionDenied: { primary: openSettings, secondary: switchMode },
+    cameraPrompt: { primary: requestCamera },
+    cameraDenied: { primary: openSettings, secondary: switchMode },
+    noCamera: { primary: switchMode, secondary: retry },
+    cameraBusy: { primary: retry, secondary: switchMode },
+    modelFailed: { primary: retry, secondary: switchMode },
+  };
+  const { primary, secondary } = actionsByIssue[issue];
 
   return (
     <>
-      {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
-      {primaryAction && <Button {...primaryAction} />}
+      {secondary && <Button variant="secondary" {...secondary} />}
+      {primary && <Button {...primary} />}
     </>
   );
 }

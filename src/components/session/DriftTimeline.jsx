@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
 import { RADIUS } from "@/constants/sizes";
-import { useMirrorStyle } from "@/hooks/useLocale";
+import { useMirrorStyle } from "@/hooks/localeHooks";
 import { createThemedStyles, useColors } from "@/styles/theme";
 
 const HEIGHT = 12;

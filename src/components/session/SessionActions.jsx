@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/common/Button";
 import ButtonRow from "@/components/common/ButtonRow";
 import SensorIssueActions from "@/components/sensor/SensorIssueActions";
-import { useServices } from "@/hooks/useServices";
+import { useServices, useServiceState } from "@/hooks/useServices";
 
 export default function SessionActions({ view, issue }) {
   const { t } = useTranslation();
   const { session, settings } = useServices();
+  const isReceiving = useServiceState("sensor", (sensor) => sensor.signal === "receiving");
   const isSnoozed = view.snoozeRemainingMin > 0;
 
   const cancel = { variant: "neutral", label: t("common.cancel") };
@@ -58,6 +59,7 @@ export default function SessionActions({ view, issue }) {
   }
   return (
     <>
+      {view.phase === "paused" && isReceiving && <Button variant="secondary" {...recalibrate} />}
       {issue && (
         <SensorIssueActions
           issue={issue}

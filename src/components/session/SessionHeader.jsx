@@ -5,8 +5,8 @@ import Pill from "@/components/common/Pill";
 import ShouldersPill from "@/components/sensor/ShouldersPill";
 import { MODE_ICONS } from "@/constants/icons";
 import { SPACING } from "@/constants/sizes";
-import { useIsNarrow } from "@/hooks/useLayoutScale";
-import { useFormatters } from "@/hooks/useLocale";
+import { useIsNarrow } from "@/hooks/layoutHooks";
+import { useFormatters } from "@/hooks/localeHooks";
 
 export default function SessionHeader({ view: { mode, hasStarted, limitSec, elapsedSec } }) {
   const { t } = useTranslation();

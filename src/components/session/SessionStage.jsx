@@ -5,8 +5,8 @@ import Message from "@/components/common/Message";
 import LiveFigure from "@/components/figure/LiveFigure";
 import SignalPill from "@/components/sensor/SignalPill";
 import { SPACING } from "@/constants/sizes";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
 import { useLiveOffset } from "@/hooks/useLiveOffset";
 import { useServices } from "@/hooks/useServices";
 import { stageStyles } from "@/styles/stage.styles";
@@ -20,7 +20,10 @@ export default function SessionStage({ view, issue }) {
   const offsetDeg = useLiveOffset(session.offsetStore);
   const { posture, title, body, bannerMessage } = useSessionStatus(view, issue);
   const isDesk = view.mode === "camera";
-  const size = useIllustrationSize(328, 516 + (isDesk ? 30 : 0) + (bannerMessage ? 60 : 0));
+  const size = useIllustrationSize({
+    maxSize: 328,
+    reservedHeight: 516 + (isDesk ? 30 : 0) + (bannerMessage ? 60 : 0),
+  });
   useAnnouncement(bannerMessage ? null : title);
 
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 
 import DriftTimeline from "./DriftTimeline";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { useServiceState } from "@/hooks/useServices";
 
 /** Describes the session as the figure's `posture`, a `title`, a `body` and a `bannerMessage`. */
@@ -11,16 +11,20 @@ export function useSessionStatus(view, issue) {
   const isSilent = useServiceState("sensor", (sensor) => sensor.signal === "silent");
   const { mode } = view;
 
+  function getPauseReasonKey() {
+    if (issue !== null && issue !== "noEarbuds") return `sensor.issues.${issue}.title`;
+    if (hint === "tooDark") return "sensor.hints.tooDark";
+    // A face that is in view pauses the session only when it is too far away to be the user.
+    if (mode === "camera" && !isSilent) return "sensor.hints.tooFar";
+    return `session.paused.${mode}`;
+  }
+
   if (view.phase === "paused") {
-    const hasSensorError = issue !== null && issue !== "noEarbuds";
-    let bannerKey = `session.paused.${mode}`;
-    if (hasSensorError) bannerKey = `sensor.issues.${issue}.title`;
-    else if (hint === "tooDark") bannerKey = "sensor.hints.tooDark";
     return {
       posture: "paused",
       title: t("session.paused.title"),
       body: t("session.paused.body", { duration: formatDuration(view.pauseRemainingSec) }),
-      bannerMessage: t(bannerKey),
+      bannerMessage: t(getPauseReasonKey()),
     };
   }
   if (view.isMismatched) {

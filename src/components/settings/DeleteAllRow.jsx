@@ -56,7 +56,6 @@ export default function DeleteAllRow() {
         title={t("deleteAll.title")}
         footer={
           <>
-            {" "}
             <SyncErrorBanner error={cloudDeletion.error} />
             {localDeletion.isError && <Banner tone="error" message={t("deleteAll.failed")} />}
             <Button

@@ -4,7 +4,7 @@ import OptionList from "@/components/common/OptionList";
 import Typography from "@/components/common/Typography";
 import SheetRow from "@/components/modals/SheetRow";
 import { NUDGE_DELAYS_SEC } from "@/domain/session/nudgeSchedule";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { useServices, useServiceState } from "@/hooks/useServices";
 
 export default function NudgeDelayRow() {

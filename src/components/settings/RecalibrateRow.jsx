@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import ListRow from "@/components/common/ListRow";
 import { findActiveCalibration } from "@/domain/calibration";
 import { getLocalDate } from "@/domain/localDate";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServiceState } from "@/hooks/useServices";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useServiceState, useToday } from "@/hooks/useServices";
 
 export default function RecalibrateRow() {
   const { t } = useTranslation();
   const { formatRelativeDate, joinDetails } = useFormatters();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
   const mode = useServiceState("settings", (settings) => settings.defaultMode);
   const calibration = useServiceState("calibrations", ({ current }) =>
     findActiveCalibration(current, mode),

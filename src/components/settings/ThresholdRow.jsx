@@ -5,7 +5,7 @@ import ThresholdSlider from "@/components/calibration/ThresholdSlider";
 import Typography from "@/components/common/Typography";
 import SheetRow from "@/components/modals/SheetRow";
 import { findActiveCalibration, MODES } from "@/domain/calibration";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { useServices, useServiceState } from "@/hooks/useServices";
 
 /** Each calibrated mode has its own threshold. */

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/common/Button";
 import SliderCard from "@/components/common/SliderCard";
 import SheetRow from "@/components/modals/SheetRow";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { useServices, useServiceState } from "@/hooks/useServices";
 
 // A silent tone would leave the "Tone" style with no nudge at all.

@@ -6,7 +6,8 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { useDirectionStyle } from "@/hooks/useLocale";
+import DoubleTapGuard from "@/components/common/DoubleTapGuard";
+import { useDirectionStyle } from "@/hooks/localeHooks";
 import { useServices, useServiceState } from "@/hooks/useServices";
 import { FONT_ASSETS } from "@/styles/fonts";
 import { createThemedStyles, useScheme } from "@/styles/theme";
@@ -46,6 +47,7 @@ export default function AppShell({ children }) {
           </LocaleProvider>
         </ThemeProvider>
       </KeyboardProvider>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import ListRow from "@/components/common/ListRow";
 import { MODE_ICONS } from "@/constants/icons";
 import { getHeldTallPercent } from "@/domain/dailyTotals";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { getSummaryPath } from "@/utils/navigation";
 
 /** A stored session as a row that opens its Summary. */

@@ -11,9 +11,9 @@ import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { FREE_LIMIT_SEC, isCheckIn, MAX_UNCOUNTED_DURATION_SEC } from "@/domain/allowance";
 import { getHeldTallPercent } from "@/domain/dailyTotals";
-import { useIsNarrow } from "@/hooks/useLayoutScale";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServiceState } from "@/hooks/useServices";
+import { useIsNarrow } from "@/hooks/layoutHooks";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useIsPaid } from "@/hooks/useServices";
 import { openPaywall } from "@/utils/navigation";
 
 import TimelineCard from "./TimelineCard";
@@ -28,7 +28,7 @@ const TITLE_KEYS = {
 export default function SummaryContent({ session, driftEvents }) {
   const { t } = useTranslation();
   const { formatClock, formatDuration, formatNumber, formatPercent } = useFormatters();
-  const isPaid = useServiceState("entitlement", (entitlement) => entitlement.isPaid);
+  const isPaid = useIsPaid();
   const ringSize = useIsNarrow() ? 148 : 188;
   const percent = getHeldTallPercent(session) ?? 0;
   const isCounted = isCheckIn(session);

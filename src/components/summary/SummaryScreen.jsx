@@ -8,8 +8,8 @@ import NavigationHeader from "@/components/common/NavigationHeader";
 import ScreenLayout from "@/components/common/ScreenLayout";
 import Skeleton from "@/components/common/Skeleton";
 import Typography from "@/components/common/Typography";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServices, useServiceState } from "@/hooks/useServices";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useServices, useToday } from "@/hooks/useServices";
 import { goBack } from "@/utils/navigation";
 
 import SummaryContent from "./SummaryContent";
@@ -55,7 +55,7 @@ export default function SummaryScreen() {
 function SessionDate({ session }) {
   const { t } = useTranslation();
   const { formatRelativeDate, formatTime, joinDetails } = useFormatters();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
 
   return (
     <Typography preset="caption" color="textSecondary">

@@ -6,7 +6,7 @@ import Footnote from "@/components/common/Footnote";
 import Typography from "@/components/common/Typography";
 import DriftTimeline from "@/components/session/DriftTimeline";
 import { SPACING } from "@/constants/sizes";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 
 export default function TimelineCard({ durationSec, driftEvents }) {
   const { t } = useTranslation();

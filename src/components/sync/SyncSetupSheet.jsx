@@ -27,7 +27,6 @@ export default function SyncSetupSheet({ isVisible, onClose }) {
       title={t("sync.title")}
       footer={
         <>
-          {" "}
           <SyncErrorBanner error={error} />
           <Button
             label={t(`sync.${sync.provider}.turnOn`)}

@@ -7,8 +7,8 @@ import Touchable from "@/components/common/Touchable";
 import Typography from "@/components/common/Typography";
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { getLocalDate } from "@/domain/localDate";
-import { useFormatters } from "@/hooks/useLocale";
-import { useServices, useServiceState } from "@/hooks/useServices";
+import { useFormatters } from "@/hooks/localeHooks";
+import { useServices, useServiceState, useToday } from "@/hooks/useServices";
 import { createThemedStyles, useColors } from "@/styles/theme";
 import { joinLabel } from "@/utils/joinLabel";
 
@@ -33,7 +33,7 @@ export default function SyncStatusCard({ onChooseDirectory }) {
   const colors = useColors();
   const { sync } = useServices();
   const { formatPercent, formatRelativeDate, formatTime } = useFormatters();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
   const { status, progress, recordCount, lastSyncedAt } = useServiceState("sync");
   const { icon, color, isBusy = false, needsDirectory } = STATUS_APPEARANCES[status];
 

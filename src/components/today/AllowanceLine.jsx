@@ -6,7 +6,7 @@ import Touchable from "@/components/common/Touchable";
 import Typography from "@/components/common/Typography";
 import { SPACING } from "@/constants/sizes";
 import { FREE_CHECK_INS_PER_DAY, FREE_LIMIT_SEC } from "@/domain/allowance";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { useServiceState } from "@/hooks/useServices";
 import { openPaywall } from "@/utils/navigation";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/common/Button";
 import ModeSwitch from "@/components/sensor/ModeSwitch";
 import { findActiveCalibration } from "@/domain/calibration";
-import { useServices, useServiceState } from "@/hooks/useServices";
+import { useIsPaid, useServices, useServiceState } from "@/hooks/useServices";
 
 import AllowanceLine from "./AllowanceLine";
 
@@ -14,7 +14,7 @@ export default function TodayActions() {
   const mode = useServiceState("settings", (state) => state.defaultMode);
   const calibrations = useServiceState("calibrations", (state) => state.current);
   const canStart = useServiceState("allowance", (state) => state.canStart);
-  const isPaid = useServiceState("entitlement", (state) => state.isPaid);
+  const isPaid = useIsPaid();
   const isSessionActive = useServiceState("session", (state) => state.isActive);
 
   const openSession = () => router.navigate("/session");

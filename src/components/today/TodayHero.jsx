@@ -1,65 +1,43 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import HeroCard from "@/components/common/HeroCard";
 import Typography from "@/components/common/Typography";
-import FigureIllustration from "@/components/illustrations/FigureIllustration";
-import { RADIUS, SPACING } from "@/constants/sizes";
-import { useIsLargeText, useIsNarrow } from "@/hooks/useLayoutScale";
-import { useFormatters } from "@/hooks/useLocale";
+import { SPACING } from "@/constants/sizes";
+import { useIsNarrow } from "@/hooks/layoutHooks";
+import { useFormatters } from "@/hooks/localeHooks";
 import { useServiceState } from "@/hooks/useServices";
-import { createThemedStyles, useColors } from "@/styles/theme";
 
 export default function TodayHero({ total: { date, heldTallSec, sessions } }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const colors = useColors();
   const isNarrow = useIsNarrow();
-  const isLargeText = useIsLargeText();
   const { formatDate, formatNumber } = useFormatters();
   const mode = useServiceState("settings", (settings) => settings.defaultMode);
   const isUnderOneMinute = heldTallSec > 0 && heldTallSec < 60;
 
   return (
-    <View accessible style={styles.hero}>
-      <View style={styles.text}>
-        <Typography preset="caption" color="onHero">
-          {formatDate(date, "full")}
+    <HeroCard figureSize={isNarrow ? 96 : 132} hasEarbud={mode === "earbud"}>
+      <Typography preset="caption" color="onHero">
+        {formatDate(date, "full")}
+      </Typography>
+      <View accessible style={styles.amount}>
+        <Typography preset="figure" color="onHero">
+          {formatNumber(isUnderOneMinute ? heldTallSec : heldTallSec / 60)}
         </Typography>
-        <View style={styles.amount}>
-          <Typography preset="figure" color="onHero">
-            {formatNumber(isUnderOneMinute ? heldTallSec : heldTallSec / 60)}
-          </Typography>
-          <Typography preset="heading" color="onHero">
-            {t(isUnderOneMinute ? "units.secondSymbol" : "units.minuteSymbol")}
-          </Typography>
-        </View>
-        <Typography preset="label" color="onHero">
-          {t("today.heldTall")}
-        </Typography>
-        <Typography preset="caption" color="onHero">
-          {t("units.checkIns", { count: sessions.length })}
+        <Typography preset="heading" color="onHero">
+          {t(isUnderOneMinute ? "units.secondSymbol" : "units.minuteSymbol")}
         </Typography>
       </View>
-      {!isLargeText && (
-        <FigureIllustration
-          size={isNarrow ? 96 : 132}
-          backgroundColor={colors.onHero}
-          hasEarbud={mode === "earbud"}
-        />
-      )}
-    </View>
+      <Typography preset="label" color="onHero">
+        {t("today.heldTall")}
+      </Typography>
+      <Typography preset="caption" color="onHero">
+        {t("units.checkIns", { count: sessions.length })}
+      </Typography>
+    </HeroCard>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  hero: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    padding: SPACING.xl,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.hero,
-  },
-  text: { flex: 1, gap: 2 },
+const styles = StyleSheet.create({
   amount: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.xs },
-}));
+});

@@ -10,10 +10,11 @@ import Skeleton from "@/components/common/Skeleton";
 import FigureIllustration from "@/components/illustrations/FigureIllustration";
 import PainLogRow from "@/components/pain/PainLogRow";
 import SessionRow from "@/components/summary/SessionRow";
-import { useIllustrationSize } from "@/hooks/useLayoutScale";
-import { useServices, useServiceState } from "@/hooks/useServices";
+import { useIllustrationSize } from "@/hooks/layoutHooks";
+import { useServices, useServiceState, useToday } from "@/hooks/useServices";
 import { useColors } from "@/styles/theme";
 
+import ActiveSessionRow from "./ActiveSessionRow";
 import TodayActions from "./TodayActions";
 import TodayHero from "./TodayHero";
 import WeekCard from "./WeekCard";
@@ -33,7 +34,8 @@ export default function TodayScreen() {
 function TodayOverview() {
   const { t } = useTranslation();
   const { history } = useServices();
-  const today = useServiceState("calendar", (calendar) => calendar.today);
+  const today = useToday();
+  const isSessionActive = useServiceState("session", (session) => session.isActive);
   const query = useQuery({
     queryKey: ["week", today],
     queryFn: () => history.listDailyTotals(today, WEEK_DAY_COUNT),
@@ -49,7 +51,8 @@ function TodayOverview() {
       <TodayHero total={todayTotal} />
       <WeekCard totals={query.data} />
       <RowGroup>
-        {todayTotal.sessions.length === 0 && (
+        {isSessionActive && <ActiveSessionRow />}
+        {!isSessionActive && todayTotal.sessions.length === 0 && (
           <ListRow
             icon="sunny-outline"
             title={t("today.empty.title")}
@@ -68,7 +71,7 @@ function TodayOverview() {
 function CalibrationPrompt() {
   const { t } = useTranslation();
   const colors = useColors();
-  const size = useIllustrationSize(200, 560);
+  const size = useIllustrationSize({ maxSize: 200, reservedHeight: 560 });
 
   return (
     <>

@@ -5,7 +5,7 @@ import Card from "@/components/common/Card";
 import ProgressRing from "@/components/common/ProgressRing";
 import Typography from "@/components/common/Typography";
 import { RADIUS, SPACING } from "@/constants/sizes";
-import { useFormatters } from "@/hooks/useLocale";
+import { useFormatters } from "@/hooks/localeHooks";
 import { createThemedStyles } from "@/styles/theme";
 
 const RING_SIZE = 33;

@@ -21,7 +21,7 @@ export const LANDMARK = {
 const CROP_TO_BOUNDS_RATIO = 1.4;
 
 /** Writes the model's `coordinates`, which are relative to `crop`, into `landmarks`. */
-export function decodeLandmarks(coordinates, crop, landmarks) {
+function decodeLandmarks(coordinates, crop, landmarks) {
   "worklet";
   const scale = crop.sizePx / FACE_INPUT_SIZE;
   const cosine = Math.cos(crop.angleRad) * scale;
@@ -35,7 +35,7 @@ export function decodeLandmarks(coordinates, crop, landmarks) {
 }
 
 /** Returns the crop that has the eyes level and a margin around the bounds of `landmarks`. */
-export function getLandmarkCrop(landmarks) {
+function getLandmarkCrop(landmarks) {
   "worklet";
   const rightIndex = LANDMARK.rightEyeCorner * 3;
   const leftIndex = LANDMARK.leftEyeCorner * 3;

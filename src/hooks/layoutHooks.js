@@ -17,7 +17,7 @@ export function useIsLargeText() {
  * Returns the side of a square picture that leaves `reservedHeight` of the window for the rest.
  * Where there is too little room, that is 0 if `isOptional`, and else a minimum that scrolls.
  */
-export function useIllustrationSize(maxSize, reservedHeight, { isOptional = false } = {}) {
+export function useIllustrationSize({ maxSize, reservedHeight, isOptional = false }) {
   const { width, height, fontScale } = useWindowDimensions();
   const size = Math.min(maxSize, width - 48, height - reservedHeight * Math.max(1, fontScale));
   if (size >= MIN_ILLUSTRATION_SIZE) return size;

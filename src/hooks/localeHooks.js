@@ -1,6 +1,6 @@
 import { getTextStyle } from "@/styles/typography";
 
-import { useIsNarrow } from "./useLayoutScale";
+import { useIsNarrow } from "./layoutHooks";
 import { useServiceState } from "./useServices";
 
 export function useFormatters() {
