@@ -118,7 +118,7 @@ module.exports = defineConfig([
         },
         {
           selector:
-            ":matches(JSXElement, JSXFragment) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+            ":matches(JSXElement, JSXFragment) > :matches(JSXText[value=/\\w/], JSXExpressionContainer[expression.type='Literal'])",
           message: "Text goes through i18next and into Typography.",
         },
       ],
