@@ -109,7 +109,8 @@ describe("a purchase", () => {
 
 describe("Restore", () => {
   test("on the paywall leads to the feature that was tapped", async () => {
-    await renderWithStore("/paywall?feature=year", (billing) => billing.setOwnedProduct("annual"));
+    const { adapters } = await renderWithStore("/paywall?feature=year");
+    adapters.billing.setOwnedProduct("annual");
 
     await pressAndAwaitStore("Restore");
     await pressControl("Close");
