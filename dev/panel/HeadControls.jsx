@@ -37,7 +37,7 @@ export default function HeadControls({ app: { adapters, autoSlump } }) {
       <SliderCard
         label="Head angle"
         value={pitchDeg}
-        valueText={`${pitchDeg}°`}
+        valueText={isEnabled ? "Auto" : `${pitchDeg}°`}
         min={-15}
         max={35}
         step={1}

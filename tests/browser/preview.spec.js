@@ -68,6 +68,8 @@ test("the back button leaves the session running", async ({ page }) => {
 test("a double click on Cancel does not press the Stop that replaces it", async ({ page }) => {
   await openRunningSession(page);
   await pressButton(page, "Recalibrate");
+  // A paused clock keeps a slow machine from outlasting the guard between the two clicks.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 3000));
 
   await page.getByRole("button", { name: "Cancel" }).dblclick({ delay: 20 });
 

@@ -22,8 +22,8 @@ async function saveEntries({ services }, entries) {
 /** Drags `row` towards its start with the mouse. */
 async function swipeRow({ page, runInApp }, row) {
   const isRtl = await runInApp(({ services }) => services.locale.store.getState().isRtl);
+  await row.hover();
   const { x, y, width, height } = await row.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(isRtl ? x + width : x, y + height / 2, { steps: 8 });
   await page.mouse.up();
