@@ -20,6 +20,8 @@ export async function openPreview(page, url) {
 
   /** Presses the topmost control whose name starts with the translation of `key`. */
   async function pressControl(key, role = "button") {
+    // Playwright would scroll the screen while it waits out the double-tap guard.
+    await advanceTime(0.4);
     const escapedText = (await translateKey(key)).replace(/[.*+?^${}()|[\]\\/]/g, "\\$&");
     await page
       .locator("body > div")

@@ -1,4 +1,4 @@
-export async function captureSettings({ calibrateMode, captureScreen, page, pressControl }) {
+export async function captureSettings({ calibrateMode, captureScreen, pressControl }) {
   await calibrateMode();
   await pressControl("tabs.settings", "tab");
   await captureScreen("settings");
@@ -8,7 +8,4 @@ export async function captureSettings({ calibrateMode, captureScreen, page, pres
     await captureScreen(`settings-${name}`);
     await pressControl("common.close");
   }
-
-  await page.locator("#root").getByRole("button").last().scrollIntoViewIfNeeded();
-  await captureScreen("settings-end");
 }
