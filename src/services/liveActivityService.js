@@ -51,7 +51,7 @@ export function createLiveActivityService({ adapters: { liveActivity }, locale, 
   };
 }
 
-/** A session has no limit if the user was paid at Start, so a later lapse keeps the activity. */
+/** A paid session has no limit and never regains one, so a lapse keeps the activity. */
 function needsActivity({ isActive, mode, limitSec }) {
   return isActive && mode === "earbud" && limitSec === null;
 }
