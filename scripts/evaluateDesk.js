@@ -11,6 +11,7 @@ import { readColorImage, readDepthMap } from "./desk/imageViews";
 import { loadNodeModels } from "./desk/loadNodeModels";
 import { calibrateOnSamples, measureStill } from "./desk/measureStill";
 import { readManifest } from "./desk/readManifest";
+import { resolveArgumentPath, runCommand } from "./desk/runCommand";
 
 const USAGE = "Usage: npm run -s eval:desk -- DIRECTORY [--depth] [--field-of-view DEGREES]";
 
@@ -24,9 +25,11 @@ function parseOptions() {
   if (!(fieldOfViewDeg > 0 && fieldOfViewDeg < 180)) {
     throw new Error(`--field-of-view must be between 0 and 180; got "${values["field-of-view"]}".`);
   }
-  // npm runs scripts in the project root and passes the caller's directory as INIT_CWD.
-  const directory = path.resolve(process.env.INIT_CWD ?? "", positionals[0]);
-  return { directory, usesDepth: values.depth, fieldOfViewDeg };
+  return {
+    directory: resolveArgumentPath(positionals[0]),
+    usesDepth: values.depth,
+    fieldOfViewDeg,
+  };
 }
 
 async function readStill(frame, { directory, usesDepth, fieldOfViewDeg }) {
@@ -76,7 +79,4 @@ async function evaluateDirectory() {
   }
 }
 
-evaluateDirectory().catch((error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(evaluateDirectory);

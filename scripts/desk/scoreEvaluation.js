@@ -1,48 +1,38 @@
 // Compares the output of `npm run -s eval:desk`, read from standard input, with the true values in
 // DIRECTORY/manifest.csv.
-import { readFileSync } from "node:fs";
-import path from "node:path";
 import { text } from "node:stream/consumers";
 
-import Papa from "papaparse";
-
 import { getMean } from "@/utils/statistics";
+
+import { findReference, readLabeledManifest } from "./readManifest";
+import { runCommand } from "./runCommand";
 
 function formatErrors(errors, unit) {
   const sizes = errors.map(Math.abs);
   return `${getMean(sizes).toFixed(2)}${unit} mean, ${Math.max(...sizes).toFixed(2)}${unit} worst`;
 }
 
-async function scoreEvaluation(directory) {
+async function scoreEvaluation() {
+  const directory = process.argv[2];
   if (!directory) throw new Error("Usage: scoreEvaluation.js DIRECTORY < EVALUATION_OUTPUT");
-  const manifest = readFileSync(path.join(directory, "manifest.csv"), "utf8");
-  const rows = Papa.parse(manifest, {
-    header: true,
-    dynamicTyping: true,
-    skipEmptyLines: true,
-  }).data;
+  const labeledFrames = readLabeledManifest(directory);
   const lines = (await text(process.stdin)).split("\n").filter(Boolean);
-  if (lines.length !== rows.length) {
-    throw new Error(`Expected ${rows.length} lines on standard input; got ${lines.length}.`);
+  if (lines.length !== labeledFrames.length) {
+    throw new Error(`Expected ${labeledFrames.length} lines of input; got ${lines.length}.`);
   }
 
-  const frames = rows.map((row, index) => ({ ...row, ...JSON.parse(lines[index]) }));
-  const missed = frames.filter((frame) => frame.expected_face && frame.faceLost);
-  const falsePositives = frames.filter((frame) => !frame.expected_face && !frame.faceLost);
-  const measured = frames.filter(
-    (frame) => frame.expected_face && !frame.faceLost && !frame.is_reference,
-  );
+  const frames = labeledFrames.map((frame, index) => ({ ...frame, ...JSON.parse(lines[index]) }));
+  const missed = frames.filter((frame) => frame.label && frame.faceLost);
+  const falsePositives = frames.filter((frame) => !frame.label && !frame.faceLost);
+  const measured = frames.filter((frame) => frame.label && !frame.faceLost && !frame.isReference);
+  const getTrueChange = ({ label, scene }, name) =>
+    label[name] - findReference(frames, scene).label[name];
   const pitchErrorsDeg = measured.map(
-    (frame) => frame.pitchChangeDeg - getTrueChange(frame, "pitch_deg"),
+    (frame) => frame.pitchChangeDeg - getTrueChange(frame, "pitchDeg"),
   );
   const distanceErrorsCm = measured.map(
-    (frame) => 100 * (frame.distanceChangeM - getTrueChange(frame, "face_distance_m")),
+    (frame) => 100 * (frame.distanceChangeM - getTrueChange(frame, "faceDistanceM")),
   );
-
-  function getTrueChange(frame, column) {
-    const reference = frames.find((other) => other.scene === frame.scene && other.is_reference);
-    return frame[column] - reference[column];
-  }
 
   console.log(
     `Faces: ${missed.length} missed, ${falsePositives.length} false positives in ${frames.length} frames`,
@@ -51,7 +41,4 @@ async function scoreEvaluation(directory) {
   console.log(`Distance error: ${formatErrors(distanceErrorsCm, " cm")}`);
 }
 
-scoreEvaluation(process.argv[2]).catch((error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(scoreEvaluation);
