@@ -8,8 +8,8 @@ import { getHeadAxes } from "@/domain/pose/headGeometry";
 import { getMean } from "@/utils/statistics";
 
 import { createFakeDeskSample } from "../../dev/fakeDepthPose";
-import { readColorImage } from "../../scripts/desk/imageViews";
-import { calibrateOnSamples } from "../../scripts/desk/measureStill";
+import { readColorImage, readDepthMap } from "../../scripts/desk/imageViews";
+import { calibrateOnSamples, measureStill } from "../../scripts/desk/measureStill";
 import { renderPortraits, renderPortraitsToPng } from "../../scripts/desk/renderPortraits";
 import { loadModelsForTests } from "../support/loadModelsForTests";
 import { projectHead } from "../support/projectHead";
@@ -42,11 +42,14 @@ async function startSession() {
   return (image) => trackImage(image, 2200).at(-1);
 }
 
+function readAvatarImage(scene, pose) {
+  return readColorImage(path.join(AVATAR_DIRECTORY, `${scene}-${pose}.jpg`));
+}
+
 /** Returns the mean offset from the fourth to the eighth second for which `pose` is held. */
 async function measureHeldOffsetDeg(scene, pose) {
-  const readPose = (name) => readColorImage(path.join(AVATAR_DIRECTORY, `${scene}-${name}.jpg`));
-  const trackImage = startTracking(await readPose("neutral"));
-  const image = await readPose(pose);
+  const trackImage = startTracking(await readAvatarImage(scene, "neutral"));
+  const image = await readAvatarImage(scene, pose);
   trackImage(image, 4000);
   return getMean(trackImage(image, 4000).map(({ measurement }) => measurement.offsetDeg));
 }
@@ -80,9 +83,36 @@ describe("a turn to a second monitor", () => {
     expect(await measureHeldOffsetDeg("long-hair", "turned")).toBeLessThan(12);
   });
 
+  test("is measured without depth when the depth shows hair instead of the cheek", async () => {
+    const image = await readAvatarImage("covered-cheek", "turned");
+    const depthMap = await readDepthMap(
+      path.join(AVATAR_DIRECTORY, "covered-cheek-turned-depth.png"),
+    );
+
+    const sample = measureStill(models, { image, depthMap }).at(-1);
+
+    expect(sample).toMatchObject({ faceLost: false, depthEstimate: null });
+  });
+
   test("passes the default threshold with a nod of 20°", async () => {
     expect(await measureHeldOffsetDeg("low-camera", "turned-nodding")).toBeGreaterThan(12);
   });
+
+  test("does not hide a part of a nod of 23°", async () => {
+    const offsetDeg = await measureHeldOffsetDeg("level-camera", "turned-nodding");
+
+    expect(Math.abs(offsetDeg - 23)).toBeLessThan(4);
+  });
+});
+
+test("an open mouth does not bring the face closer", async () => {
+  const expectedChangeM = -0.009;
+  const measureDistanceM = async (pose) =>
+    measureStill(models, { image: await readAvatarImage("expression", pose) }).at(-1).faceDistanceM;
+
+  const changeM = (await measureDistanceM("open-mouth")) - (await measureDistanceM("neutral"));
+
+  expect(Math.abs(changeM - expectedChangeM)).toBeLessThan(0.015);
 });
 
 test("a half-shadowed face is found and measured", async () => {

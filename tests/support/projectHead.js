@@ -1,16 +1,16 @@
-import { LANDMARK, LANDMARK_COUNT } from "@/domain/pose/faceLandmarks";
-import { unprojectLandmarks } from "@/domain/pose/headGeometry";
+import { unprojectKeypoints } from "@/domain/pose/headGeometry";
+import { KEYPOINT } from "@/domain/pose/keypoints";
 import { addVectors, DEG_PER_RAD, getVectorLength } from "@/domain/pose/vector";
 
 const IMAGE = { width: 480, height: 640, focalLengthPx: 500 };
-const DISTANCE_M = 0.55;
-// Metres from the centre of a head that faces the camera.
+export const HEAD_DISTANCE_M = 0.55;
+// Metres from the centre of a head that faces the camera. The other keypoints lie at the centre.
 const HEAD_POINTS = {
   forehead: [0, -0.08, -0.01],
   chin: [0, 0.09, -0.01],
   noseBase: [0, 0.02, -0.03],
-  rightEyeCorner: [-0.045, -0.03, 0],
-  leftEyeCorner: [0.045, -0.03, 0],
+  rightOuterEye: [-0.045, -0.03, 0],
+  leftOuterEye: [0.045, -0.03, 0],
   rightCheek: [-0.075, -0.01, 0.05],
   leftCheek: [0.075, -0.01, 0.05],
   rightJaw: [-0.07, 0.02, 0.05],
@@ -28,29 +28,27 @@ function rotateAboutY([x, y, z], angleDeg) {
   return [rotatedX, y, rotatedZ];
 }
 
-/** Returns the pipeline's points for the landmarks of a rigid head in the given pose. */
-export function projectHead({ pitchDeg = 0, yawDeg = 0, dropM = 0, cameraBelowDeg = 0 } = {}) {
+/**
+ * Returns the pipeline's points for a rigid head in `pose`, as seen by a model that multiplies z by
+ * `zFlattening`.
+ */
+export function projectHead(pose, zFlattening = MODEL_Z_FLATTENING) {
+  const { pitchDeg = 0, yawDeg = 0, dropM = 0, cameraBelowDeg = 0 } = pose;
   const toCameraFrame = (headPoint) => {
     const roomPoint = addVectors(rotateAboutY(rotateAboutX(headPoint, pitchDeg), yawDeg), [
       0,
       dropM,
       0,
     ]);
-    return addVectors(rotateAboutX(roomPoint, -cameraBelowDeg), [0, 0, DISTANCE_M]);
+    return addVectors(rotateAboutX(roomPoint, -cameraBelowDeg), [0, 0, HEAD_DISTANCE_M]);
   };
   const centerDistanceM = getVectorLength(toCameraFrame([0, 0, 0]));
 
-  const landmarks = new Float32Array(LANDMARK_COUNT * 3);
-  for (const [name, headPoint] of Object.entries(HEAD_POINTS)) {
-    const [x, y, z] = toCameraFrame(headPoint);
-    const relativeZ = (getVectorLength([x, y, z]) / centerDistanceM - 1) * MODEL_Z_FLATTENING;
+  const keypoints = Object.keys(KEYPOINT).map((name) => {
+    const [x, y, z] = toCameraFrame(HEAD_POINTS[name] ?? [0, 0, 0]);
+    const relativeZ = (getVectorLength([x, y, z]) / centerDistanceM - 1) * zFlattening;
     const centeredPixel = [x / z, y / z, relativeZ].map((value) => value * IMAGE.focalLengthPx);
-    landmarks.set(
-      addVectors(centeredPixel, [IMAGE.width / 2, IMAGE.height / 2, 0]),
-      LANDMARK[name] * 3,
-    );
-  }
-  const points = new Float64Array(landmarks.length);
-  unprojectLandmarks(landmarks, IMAGE, points);
-  return points;
+    return addVectors(centeredPixel, [IMAGE.width / 2, IMAGE.height / 2, 0]);
+  });
+  return unprojectKeypoints(keypoints, IMAGE);
 }

@@ -18,6 +18,28 @@ export function createCenteredCrop(image, sizePx) {
   return { centerX: image.width / 2, centerY: image.height / 2, sizePx, angleRad: 0 };
 }
 
+export function getMeanCrop(crop, otherCrop) {
+  "worklet";
+  return {
+    centerX: (crop.centerX + otherCrop.centerX) / 2,
+    centerY: (crop.centerY + otherCrop.centerY) / 2,
+    sizePx: (crop.sizePx + otherCrop.sizePx) / 2,
+    angleRad: (crop.angleRad + otherCrop.angleRad) / 2,
+  };
+}
+
+/** Returns how far the crop moved, grew or turned, as a fraction of its size. */
+export function getCropChange(crop, nextCrop) {
+  "worklet";
+  const changePx = Math.hypot(
+    nextCrop.centerX - crop.centerX,
+    nextCrop.centerY - crop.centerY,
+    nextCrop.sizePx - crop.sizePx,
+    ((nextCrop.angleRad - crop.angleRad) * crop.sizePx) / 2,
+  );
+  return changePx / crop.sizePx;
+}
+
 /** Returns a reusable model input of `size`² RGB pixels with values from `minValue` to 1. */
 export function createInputTensor(size, minValue) {
   "worklet";

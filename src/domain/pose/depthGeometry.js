@@ -1,10 +1,11 @@
 // A depth map is an image view of metres along the optical axis, with the colour image's field of
 // view. Pixels without a reading hold 0 or NaN.
 
-import { LANDMARK } from "./faceLandmarks";
-import { getFacePlaneAxes } from "./headGeometry";
+import { getHeadAxes, unprojectKeypoints, unprojectLandmark } from "./headGeometry";
 import { isInsideImage, unprojectPixel } from "./imageView";
+import { KEYPOINT } from "./keypoints";
 import { evaluatePlane, fitPlane, getMedian } from "./statistics";
+import { DEG_PER_RAD, scaleVector } from "./vector";
 
 const WINDOW_RADIUS_PX = 6;
 const WINDOW_STEP_PX = 2;
@@ -12,6 +13,8 @@ const MIN_WINDOW_READING_COUNT = 10;
 const MIN_FACE_READING_COUNT = 150;
 // Each pass drops readings farther than this from the previous fit: background, hair or a hand.
 const OUTLIER_LIMITS_M = [0.03, 0.01];
+// The landmarks seldom err by more. A steeper plane has followed hair that covers a cheek.
+const MAX_TILT_ERROR_DEG = 20;
 
 /** Returns the depth at pixel (x, y) of the colour `image`, or null without a reading. */
 function readDepthM(depthMap, image, x, y) {
@@ -38,13 +41,16 @@ export function measurePosition(depthMap, image, x, y) {
   return unprojectPixel(image, x, y, getMedian(depthsM));
 }
 
-/** Fits metres per unit of `points` across the face; the slope is the landmarks' tilt error. */
-function fitScalePlane(depthMap, image, landmarks, points) {
+/** Fits metres per unit of the points across the face; the slope is the landmarks' tilt error. */
+function fitScalePlane(depthMap, image, landmarks) {
   "worklet";
   const rows = [];
-  for (let index = 0; index < points.length; index += 3) {
-    const depthM = readDepthM(depthMap, image, landmarks[index], landmarks[index + 1]);
-    if (depthM !== null) rows.push([points[index], points[index + 1], depthM / points[index + 2]]);
+  for (let index = 0; index < landmarks.length; index += 3) {
+    const x = landmarks[index];
+    const y = landmarks[index + 1];
+    const point = unprojectLandmark(image, x, y, landmarks[index + 2]);
+    const depthM = readDepthM(depthMap, image, x, y);
+    if (depthM !== null) rows.push([point[0], point[1], depthM / point[2]]);
   }
   if (rows.length < MIN_FACE_READING_COUNT) return null;
 
@@ -56,30 +62,24 @@ function fitScalePlane(depthMap, image, landmarks, points) {
     if (inliers.length < MIN_FACE_READING_COUNT) return null;
     plane = fitPlane(inliers);
   }
-  return plane;
+  const tiltErrorDeg =
+    Math.atan(Math.hypot(plane.slopeX, plane.slopeY) / plane.offset) * DEG_PER_RAD;
+  return tiltErrorDeg <= MAX_TILT_ERROR_DEG ? plane : null;
 }
 
 /**
- * Moves `points` along their viewing rays onto the measured face, in place. Returns the head's axes
- * and `facePosition`, or null when too little of the face has depth.
+ * Moves the keypoints of one fit along their viewing rays onto the measured face. Returns the head's
+ * axes and `facePosition`, or null when too little of the face has usable depth.
  */
-export function measureHeadWithDepth(depthMap, image, landmarks, points) {
+export function measureHeadWithDepth(depthMap, image, { landmarks, keypoints }) {
   "worklet";
-  const bridgeIndex = LANDMARK.noseBridge * 3;
-  const facePosition = measurePosition(
-    depthMap,
-    image,
-    landmarks[bridgeIndex],
-    landmarks[bridgeIndex + 1],
-  );
-  const plane = facePosition && fitScalePlane(depthMap, image, landmarks, points);
+  const [bridgeX, bridgeY] = keypoints[KEYPOINT.noseBridge];
+  const facePosition = measurePosition(depthMap, image, bridgeX, bridgeY);
+  const plane = facePosition && fitScalePlane(depthMap, image, landmarks);
   if (!plane) return null;
 
-  for (let index = 0; index < points.length; index += 3) {
-    const metersPerUnit = evaluatePlane(plane, points[index], points[index + 1]);
-    points[index] *= metersPerUnit;
-    points[index + 1] *= metersPerUnit;
-    points[index + 2] *= metersPerUnit;
-  }
-  return { ...getFacePlaneAxes(points), facePosition };
+  const points = unprojectKeypoints(keypoints, image).map((point) =>
+    scaleVector(point, evaluatePlane(plane, point[0], point[1])),
+  );
+  return { ...getHeadAxes(points), facePosition };
 }

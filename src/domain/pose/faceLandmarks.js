@@ -1,28 +1,19 @@
-// Landmarks are a flat array of x, y and z, in image pixels, for each of the face mesh's points.
+// Landmarks are a flat array of x, y and z, in image pixels, for each of the mesh's 468 points.
 
 import { getExposureGain } from "./brightness";
 import { mapCropToImage } from "./crop";
+import { mirrorView } from "./imageView";
 import { runModel } from "./inference";
+import { KEYPOINT, selectKeypoints, swapSides } from "./keypoints";
+import { subtractVectors } from "./vector";
 
 export const FACE_INPUT_SIZE = 192;
-export const LANDMARK_COUNT = 468;
-export const LANDMARK = {
-  forehead: 10,
-  chin: 152,
-  noseBridge: 168,
-  noseBase: 2,
-  rightEyeCorner: 33,
-  leftEyeCorner: 263,
-  rightCheek: 234,
-  leftCheek: 454,
-  rightJaw: 132,
-  leftJaw: 361,
-};
-const CROP_TO_BOUNDS_RATIO = 1.4;
+const CROP_TO_BOUNDS_RATIO = 1.5;
 
-/** Writes the model's `coordinates`, which are relative to `crop`, into `landmarks`. */
-function decodeLandmarks(coordinates, crop, landmarks) {
+/** Returns the landmarks for the model's `coordinates`, which are relative to `crop`. */
+function decodeLandmarks(coordinates, crop) {
   "worklet";
+  const landmarks = new Float32Array(coordinates.length);
   const scale = crop.sizePx / FACE_INPUT_SIZE;
   const cosine = Math.cos(crop.angleRad) * scale;
   const sine = Math.sin(crop.angleRad) * scale;
@@ -32,17 +23,19 @@ function decodeLandmarks(coordinates, crop, landmarks) {
     landmarks[index + 1] = originY + coordinates[index] * sine + coordinates[index + 1] * cosine;
     landmarks[index + 2] = coordinates[index + 2] * scale;
   }
+  return landmarks;
 }
 
-/** Returns the crop that has the eyes level and a margin around the bounds of `landmarks`. */
-function getLandmarkCrop(landmarks) {
+/** Follows the line from the forehead to the chin, since the eyes overlap in profile. */
+function getUprightAngleRad(keypoints) {
   "worklet";
-  const rightIndex = LANDMARK.rightEyeCorner * 3;
-  const leftIndex = LANDMARK.leftEyeCorner * 3;
-  const angleRad = Math.atan2(
-    landmarks[leftIndex + 1] - landmarks[rightIndex + 1],
-    landmarks[leftIndex] - landmarks[rightIndex],
-  );
+  const [x, y] = subtractVectors(keypoints[KEYPOINT.chin], keypoints[KEYPOINT.forehead]);
+  return Math.atan2(-x, y);
+}
+
+/** Returns the crop at `angleRad` that has a margin around the bounds of `landmarks`. */
+function getLandmarkCrop(landmarks, angleRad) {
+  "worklet";
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);
 
@@ -68,13 +61,33 @@ function getLandmarkCrop(landmarks) {
   };
 }
 
-/** Fits `landmarks` to the face in `crop`. Returns their own crop, or null without a face. */
-export function fitLandmarks(runner, image, crop, landmarks) {
+/** Returns the landmarks of `crop`, which are arbitrary unless `hasFace`. */
+function runFaceModel(runner, image, crop) {
   "worklet";
   // The exposure follows the face alone, so that a window behind the user does not set it.
   const gain = getExposureGain(image, { ...crop, sizePx: crop.sizePx / 2 / CROP_TO_BOUNDS_RATIO });
   const { coordinates, scores: presenceLogits } = runModel(runner, image, crop, gain);
-  if (!(presenceLogits[0] > 0)) return null;
-  decodeLandmarks(coordinates, crop, landmarks);
-  return getLandmarkCrop(landmarks);
+  return { landmarks: decodeLandmarks(coordinates, crop), hasFace: presenceLogits[0] > 0 };
+}
+
+/** Shows the model the mirror image. The landmarks are in `image`, but left and right are swapped. */
+function runFaceModelMirrored(runner, image, crop) {
+  "worklet";
+  const mirroredCrop = { ...crop, centerX: image.width - crop.centerX, angleRad: -crop.angleRad };
+  const { landmarks, hasFace } = runFaceModel(runner, mirrorView(image), mirroredCrop);
+  for (let index = 0; index < landmarks.length; index += 3) {
+    landmarks[index] = image.width - landmarks[index];
+  }
+  return { landmarks, hasFace };
+}
+
+/** Returns a fit: `{ landmarks, keypoints, crop, hasFace, isMirrored }`, with a crop of its own. */
+export function fitLandmarks(runner, image, crop, { isMirrored }) {
+  "worklet";
+  const { landmarks, hasFace } = isMirrored
+    ? runFaceModelMirrored(runner, image, crop)
+    : runFaceModel(runner, image, crop);
+  const keypoints = isMirrored ? swapSides(selectKeypoints(landmarks)) : selectKeypoints(landmarks);
+  const landmarkCrop = getLandmarkCrop(landmarks, getUprightAngleRad(keypoints));
+  return { landmarks, keypoints, crop: landmarkCrop, hasFace, isMirrored };
 }

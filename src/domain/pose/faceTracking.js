@@ -1,9 +1,9 @@
+import { getCropChange } from "./crop";
 import { detectFaceCrops, DETECTOR_INPUT_SIZE, isSameFace } from "./faceDetection";
-import { FACE_INPUT_SIZE, fitLandmarks, LANDMARK_COUNT } from "./faceLandmarks";
+import { fitDetectedFace, refitFace } from "./faceFitting";
+import { FACE_INPUT_SIZE } from "./faceLandmarks";
 import { createModelRunner } from "./inference";
 
-const MAX_FIT_COUNT = 3;
-const MAX_SETTLED_CROP_CHANGE = 0.05;
 const MAX_FOLLOWED_CROP_CHANGE = 0.15;
 const REDETECTION_INTERVAL_MS = 2000;
 
@@ -12,41 +12,16 @@ export function createFaceTracker(models) {
   return {
     detectorRunner: createModelRunner(models.detector, DETECTOR_INPUT_SIZE, -1),
     faceRunner: createModelRunner(models.face, FACE_INPUT_SIZE, 0),
-    landmarks: new Float32Array(LANDMARK_COUNT * 3),
-    crop: null,
+    face: null,
     searchedAtMs: -Infinity,
   };
-}
-
-/** Returns how far the crop moved, grew or turned, as a fraction of its size. */
-function getCropChange(crop, nextCrop) {
-  "worklet";
-  const changePx = Math.hypot(
-    nextCrop.centerX - crop.centerX,
-    nextCrop.centerY - crop.centerY,
-    nextCrop.sizePx - crop.sizePx,
-    ((nextCrop.angleRad - crop.angleRad) * crop.sizePx) / 2,
-  );
-  return changePx / crop.sizePx;
-}
-
-/** Landmarks from a badly placed crop are biased, so the fit repeats after a large movement. */
-function fitUntilSettled(tracker, image, initialCrop) {
-  "worklet";
-  let crop = initialCrop;
-  for (let fitCount = 0; fitCount < MAX_FIT_COUNT; fitCount++) {
-    const nextCrop = fitLandmarks(tracker.faceRunner, image, crop, tracker.landmarks);
-    if (!nextCrop || getCropChange(crop, nextCrop) < MAX_SETTLED_CROP_CHANGE) return nextCrop;
-    crop = nextCrop;
-  }
-  return crop;
 }
 
 function fitFirstFace(tracker, image, candidateCrops) {
   "worklet";
   for (const candidateCrop of candidateCrops) {
-    const crop = fitUntilSettled(tracker, image, candidateCrop);
-    if (crop) return crop;
+    const face = fitDetectedFace(tracker.faceRunner, image, candidateCrop);
+    if (face) return face;
   }
   return null;
 }
@@ -73,23 +48,24 @@ function redetectFaceCrops(tracker, image, timeMs) {
   if (timeMs - tracker.searchedAtMs < REDETECTION_INTERVAL_MS) return [];
   tracker.searchedAtMs = timeMs;
   return detectFaceCrops(tracker.detectorRunner, image, Math.max(image.width, image.height)).filter(
-    (crop) => crop.sizePx > tracker.crop.sizePx || isSameFace(crop, tracker.crop),
+    (crop) => crop.sizePx > tracker.face.crop.sizePx || isSameFace(crop, tracker.face.crop),
   );
 }
 
 /** After a jump the model can settle on a part of the face, so such a fit is discarded. */
 function followFace(tracker, image, timeMs) {
   "worklet";
-  if (!tracker.crop) return null;
-  const redetectedCrop = fitFirstFace(tracker, image, redetectFaceCrops(tracker, image, timeMs));
-  if (redetectedCrop) return redetectedCrop;
-  const crop = fitUntilSettled(tracker, image, tracker.crop);
-  return crop && getCropChange(tracker.crop, crop) < MAX_FOLLOWED_CROP_CHANGE ? crop : null;
+  if (!tracker.face) return null;
+  const redetectedFace = fitFirstFace(tracker, image, redetectFaceCrops(tracker, image, timeMs));
+  if (redetectedFace) return redetectedFace;
+  const face = refitFace(tracker.faceRunner, image, tracker.face);
+  const isFollowed = face && getCropChange(tracker.face.crop, face.crop) < MAX_FOLLOWED_CROP_CHANGE;
+  return isFollowed ? face : null;
 }
 
-/** Follows the largest face into `image`. Returns whether `tracker.landmarks` now describe one. */
+/** Follows the largest face into `image`. Returns it, or null. */
 export function trackFace(tracker, image, timeMs) {
   "worklet";
-  tracker.crop = followFace(tracker, image, timeMs) ?? acquireFace(tracker, image, timeMs);
-  return tracker.crop !== null;
+  tracker.face = followFace(tracker, image, timeMs) ?? acquireFace(tracker, image, timeMs);
+  return tracker.face;
 }

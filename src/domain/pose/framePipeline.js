@@ -1,9 +1,10 @@
+import BIAS_COEFFICIENTS from "./biasCoefficients.json";
+import { correctBias, getBiasFeatures } from "./biasCorrection";
 import { measureBrightness } from "./brightness";
 import { createCenteredCrop } from "./crop";
 import { measureHeadWithDepth } from "./depthGeometry";
-import { LANDMARK_COUNT } from "./faceLandmarks";
 import { createFaceTracker, trackFace } from "./faceTracking";
-import { getFacePositionFromScale, getHeadAxes, unprojectLandmarks } from "./headGeometry";
+import { measureHead, unprojectKeypoints } from "./headGeometry";
 import { createModelRunner } from "./inference";
 import { getPitchDeg } from "./pitch";
 import {
@@ -32,7 +33,6 @@ export function createFramePipeline(models) {
   return {
     faceTracker: createFaceTracker(models),
     poseRunner: createModelRunner(models.pose, POSE_INPUT_SIZE, 0),
-    points: new Float64Array(LANDMARK_COUNT * 3),
     shoulders: null,
     processedAtMs: -Infinity,
   };
@@ -61,11 +61,11 @@ function getDistanceHint(faceDistanceM) {
 }
 
 /** The pose model costs four times as much as the face model, so its last result is reused. */
-function trackShoulders(pipeline, { image, depthMap, timeMs }) {
+function trackShoulders(pipeline, { image, depthMap, timeMs }, faceCrop) {
   "worklet";
-  const { shoulders, poseRunner, faceTracker } = pipeline;
+  const { shoulders, poseRunner } = pipeline;
   if (shoulders && !hasElapsed(SHOULDER_INTERVAL_MS, shoulders.timeMs, timeMs)) return shoulders;
-  const pixels = detectShoulderPixels(poseRunner, image, faceTracker.crop);
+  const pixels = detectShoulderPixels(poseRunner, image, faceCrop);
   return {
     timeMs,
     position: pixels && getAssumedShoulderPosition(pixels, image),
@@ -82,19 +82,19 @@ function createEstimate(head, shoulderPosition) {
 export function processFrame(pipeline, frame) {
   "worklet";
   const { image, depthMap, timeMs } = frame;
-  const { faceTracker, points } = pipeline;
   pipeline.processedAtMs = timeMs;
-  if (!trackFace(faceTracker, image, timeMs)) {
+  const face = trackFace(pipeline.faceTracker, image, timeMs);
+  if (!face) {
     const hint = getFaceLostHint(image);
     return { t: timeMs, faceLost: true, hint, pitchDeg: null, shouldersDetected: false };
   }
 
-  const shoulders = trackShoulders(pipeline, frame);
+  const shoulders = trackShoulders(pipeline, frame, face.crop);
   pipeline.shoulders = shoulders;
-  unprojectLandmarks(faceTracker.landmarks, image, points);
-  const head = { ...getHeadAxes(points), facePosition: getFacePositionFromScale(points) };
-  const depthHead =
-    depthMap && measureHeadWithDepth(depthMap, image, faceTracker.landmarks, points);
+  const points = unprojectKeypoints(face.keypoints, image);
+  const biasedHead = measureHead(points);
+  const head = correctBias(biasedHead, getBiasFeatures(biasedHead, points), BIAS_COEFFICIENTS);
+  const depthHead = depthMap && measureHeadWithDepth(depthMap, image, face.latestFit);
   const estimate = createEstimate(head, shoulders.position);
   const depthEstimate = depthHead && createEstimate(depthHead, shoulders.depthPosition);
   return {

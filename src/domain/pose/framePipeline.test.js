@@ -24,7 +24,7 @@ describe("with real inference", () => {
 
     expect(sample).toMatchObject({ faceLost: false, hint: null });
     expect(sample.upAxis[1]).toBeCloseTo(-1, 1);
-    expect(sample.faceDistanceM).toBeCloseTo(0.55, 1);
+    expect(sample.faceDistanceM).toBeCloseTo(0.5, 1);
   });
 
   test("finds a face in dim light", async () => {
@@ -53,6 +53,28 @@ describe("with real inference", () => {
     expect([recording.detector.length, recording.pose.length]).toEqual([2, 2]);
   });
 
+  test("runs the face model once for each further frame of a still face", async () => {
+    const { recordingModels, recording } = recordModels(models);
+    const pipeline = createFramePipeline(recordingModels);
+    const image = await renderPortraits([{}]);
+    processFrame(pipeline, { image, depthMap: null, timeMs: 0 });
+    const acquisitionRunCount = recording.face.length;
+
+    processFrame(pipeline, { image, depthMap: null, timeMs: 200 });
+    processFrame(pipeline, { image, depthMap: null, timeMs: 400 });
+
+    expect(recording.face).toHaveLength(acquisitionRunCount + 2);
+  });
+
+  test("loses the face in the first frame without it", async () => {
+    const pipeline = createFramePipeline(models);
+    processFrame(pipeline, { image: await renderPortraits([{}]), depthMap: null, timeMs: 0 });
+
+    const image = await renderPortraits([]);
+
+    expect(processFrame(pipeline, { image, depthMap: null, timeMs: 200 }).faceLost).toBe(true);
+  });
+
   test("keeps no pixels after a frame", async () => {
     const pipeline = createFramePipeline(models);
 
@@ -66,7 +88,7 @@ describe("hints", () => {
   test.each([
     ["noFace", []],
     ["tooClose", [{ scale: 2.2, faceY: 320 }]],
-    ["tooFar", [{ scale: 0.48, faceY: 320 }]],
+    ["tooFar", [{ scale: 0.45, faceY: 320 }]],
   ])("says %s for the portraits %j", async (expectedHint, placements) => {
     expect(measureImage(await renderPortraits(placements)).hint).toBe(expectedHint);
   });

@@ -6,6 +6,12 @@ import { DEG_PER_RAD } from "./vector";
 /** Along the long side; used where the phone reports no intrinsics. */
 export const ASSUMED_FIELD_OF_VIEW_DEG = 65;
 
+/** Returns `view` flipped left to right. */
+export function mirrorView(view) {
+  "worklet";
+  return { ...view, origin: view.origin + (view.width - 1) * view.xStride, xStride: -view.xStride };
+}
+
 /**
  * Returns the view of a buffer whose picture was rotated clockwise by `quarterTurns` and then, if
  * `isMirrored`, flipped left to right. Strides count elements of `data`.
@@ -13,14 +19,8 @@ export const ASSUMED_FIELD_OF_VIEW_DEG = 65;
 export function createImageView(buffer) {
   "worklet";
   const { data, width, height, pixelStride, rowStride, quarterTurns, isMirrored } = buffer;
-  let view = {
-    data,
-    width,
-    height,
-    origin: isMirrored ? (width - 1) * pixelStride : 0,
-    xStride: isMirrored ? -pixelStride : pixelStride,
-    yStride: rowStride,
-  };
+  let view = { data, width, height, origin: 0, xStride: pixelStride, yStride: rowStride };
+  if (isMirrored) view = mirrorView(view);
   for (let turn = 0; turn < quarterTurns; turn++) {
     view = {
       data,
