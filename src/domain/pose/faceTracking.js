@@ -5,6 +5,7 @@ import { FACE_INPUT_SIZE } from "./faceLandmarks";
 import { createModelRunner } from "./inference";
 
 const MAX_FOLLOWED_CROP_CHANGE = 0.15;
+const MAX_DETECTOR_CROP_DIFFERENCE = 0.2;
 const REDETECTION_INTERVAL_MS = 2000;
 
 export function createFaceTracker(models) {
@@ -39,16 +40,20 @@ function acquireFace(tracker, image, timeMs) {
 }
 
 /**
- * Periodically returns the detector's crops of any larger face and of the tracked one. Without
- * them, the tracker would stay on a bystander after the user has sat down again, and on a face in
- * profile its crop would shrink from fit to fit, which changes the pitch.
+ * Periodically returns the detector's crops of any larger face, and of the tracked one when the two
+ * crops disagree. Without them, the tracker would stay on a bystander after the user has sat down
+ * again, and on a face in profile its crop would shrink from fit to fit, which changes the pitch.
  */
 function redetectFaceCrops(tracker, image, timeMs) {
   "worklet";
   if (timeMs - tracker.searchedAtMs < REDETECTION_INTERVAL_MS) return [];
   tracker.searchedAtMs = timeMs;
-  return detectFaceCrops(tracker.detectorRunner, image, Math.max(image.width, image.height)).filter(
-    (crop) => crop.sizePx > tracker.face.crop.sizePx || isSameFace(crop, tracker.face.crop),
+  const trackedCrop = tracker.face.crop;
+  const crops = detectFaceCrops(tracker.detectorRunner, image, Math.max(image.width, image.height));
+  return crops.filter((crop) =>
+    isSameFace(crop, trackedCrop)
+      ? getCropChange(trackedCrop, crop) > MAX_DETECTOR_CROP_DIFFERENCE
+      : crop.sizePx > trackedCrop.sizePx,
   );
 }
 
