@@ -43,6 +43,12 @@ export async function captureDeskSession(driver) {
   await holdPitch(0, 30);
   await captureScreen("session-desk");
 
+  await runInApp(({ adapters }) => adapters.depthPose.setLeanM(-0.4));
+  await advanceTime(12);
+  await captureScreen("session-desk-moved-back");
+  await runInApp(({ adapters }) => adapters.depthPose.setLeanM(0));
+  await advanceTime(6);
+
   await runInApp(({ adapters }) => adapters.depthPose.setHint("noFace"));
   await advanceTime(12);
   await captureScreen("session-desk-paused");
