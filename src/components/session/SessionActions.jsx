@@ -59,7 +59,6 @@ export default function SessionActions({ view, issue }) {
   }
   return (
     <>
-      {view.phase === "paused" && isReceiving && <Button variant="secondary" {...recalibrate} />}
       {issue && (
         <SensorIssueActions
           issue={issue}
@@ -67,7 +66,11 @@ export default function SessionActions({ view, issue }) {
           onSwitchMode={view.hasStarted ? null : returnToTodayWithMode}
         />
       )}
-      <Button {...exit} />
+      {view.phase === "paused" && isReceiving ? (
+        <ButtonRow buttons={[recalibrate, exit]} />
+      ) : (
+        <Button {...exit} />
+      )}
     </>
   );
 }
