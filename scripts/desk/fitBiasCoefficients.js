@@ -21,9 +21,9 @@ function solveRidgeRegression(equations) {
 }
 
 /**
- * The sine of the pitch is `−forwardAxis · referenceUpAxis`. The terms are that product's derivatives
- * by the pitch coefficients, then by the roll coefficients: after a turn, a roll error in the
- * reference becomes a pitch error.
+ * The sine of the pitch is `−forwardAxis · referenceUpAxis`. The terms are that product's
+ * derivatives by the pitch coefficients, then by the roll coefficients: after a turn, a roll error
+ * in the reference becomes a pitch error.
  */
 function createPitchEquations({ observation, reference }) {
   const { upAxis, forwardAxis } = observation.head;
@@ -62,7 +62,7 @@ function createScaleEquations({ observation, reference }) {
   ];
 }
 
-/** Returns `correctBias`'s coefficients for `pairs` of an `observation` and its scene's `reference`. */
+/** Returns `correctBias`'s coefficients for `pairs` of an `observation` and its `reference`. */
 export function fitBiasCoefficients(pairs) {
   const angleCoefficients = solveRidgeRegression(pairs.flatMap(createPitchEquations));
   const featureCount = angleCoefficients.length / 2;

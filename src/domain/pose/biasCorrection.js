@@ -1,5 +1,5 @@
 // The face model explains a part of each nod or turn as a change of the face's shape, and its
-// errors depend on the direction of the camera. A linear regression on both removes that bias.
+// errors depend on the direction of the camera. A linear regression on both reduces that bias.
 
 import { getFaceRadius, getLeftAxis } from "./headGeometry";
 import {
@@ -37,7 +37,7 @@ export function getBiasFeatures(head, points) {
 
 /**
  * Returns `head` without the bias that `coefficients` predict from `features`. `pitch` raises the
- * chin and `roll` tilts the head to its left, both in radians; `scale` adds a share of the distance.
+ * chin and `roll` tilts the head to its left, in radians; `scale` adds a fraction of the distance.
  */
 export function correctBias(head, features, coefficients) {
   "worklet";

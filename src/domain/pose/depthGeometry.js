@@ -68,8 +68,8 @@ function fitScalePlane(depthMap, image, landmarks) {
 }
 
 /**
- * Moves the keypoints of one fit along their viewing rays onto the measured face. Returns the head's
- * axes and `facePosition`, or null when too little of the face has usable depth.
+ * Moves the keypoints of one fit along their viewing rays onto the measured face. Returns the
+ * head's axes and `facePosition`, or null when too little of the face has usable depth.
  */
 export function measureHeadWithDepth(depthMap, image, { landmarks, keypoints }) {
   "worklet";

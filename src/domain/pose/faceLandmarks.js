@@ -70,7 +70,7 @@ function runFaceModel(runner, image, crop) {
   return { landmarks: decodeLandmarks(coordinates, crop), hasFace: presenceLogits[0] > 0 };
 }
 
-/** Shows the model the mirror image. The landmarks are in `image`, but left and right are swapped. */
+/** Runs on the mirror image. The landmarks are in `image`, but left and right are swapped. */
 function runFaceModelMirrored(runner, image, crop) {
   "worklet";
   const mirroredCrop = { ...crop, centerX: image.width - crop.centerX, angleRad: -crop.angleRad };
