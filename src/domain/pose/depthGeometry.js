@@ -13,7 +13,7 @@ const MIN_WINDOW_READING_COUNT = 10;
 const MIN_FACE_READING_COUNT = 150;
 // Each pass drops readings farther than this from the previous fit: background, hair or a hand.
 const OUTLIER_LIMITS_M = [0.03, 0.01];
-// The landmarks seldom err by more. A steeper plane has followed hair that covers a cheek.
+// A steeper plane was fitted to an occluder, such as hair over a cheek, and not to the face.
 const MAX_TILT_ERROR_DEG = 20;
 
 /** Returns the depth at pixel (x, y) of the colour `image`, or null without a reading. */

@@ -1,6 +1,6 @@
 // The face model errs differently on an image and on its mirror image, so fits alternate between
 // the two. A face is `{ keypoints, crop, latestFit }`, of which the first two are the mean of the
-// last two fits. While the face keeps still, that costs one run of the model a frame.
+// last two fits. For a stationary face, that costs one run of the model a frame.
 
 import { getCropChange, getMeanCrop } from "./crop";
 import { fitLandmarks } from "./faceLandmarks";
@@ -21,7 +21,7 @@ function addFit(runner, image, { crop, latestFit }) {
 
 /**
  * Follows `previousFace` into `image`. Landmarks from a badly placed crop are biased, so the fit
- * repeats after a large movement. Returns null when two fits in a row see no face.
+ * repeats after a large movement. Returns null when two consecutive fits have no face.
  */
 export function refitFace(runner, image, previousFace) {
   "worklet";
